@@ -1,0 +1,49 @@
+import { allTables, type TableName } from '@cockpit/core/schemas/tables';
+import type { StoredRow } from '@cockpit/core/store/engine';
+import * as z from 'zod';
+
+/** How a table's fields are stored: flags as 0 or 1, and lists and objects as JSON text, on every engine. */
+export interface Columns {
+  names: string[];
+  flags: Set<string>;
+  json: Set<string>;
+}
+
+function describe(schema: z.ZodObject): Columns {
+  const fields = Object.entries(schema.shape);
+  const ofType = (...types: string[]): Set<string> =>
+    new Set(
+      fields
+        .filter(([, field]) =>
+          types.includes((field instanceof z.ZodNullable ? field.unwrap() : field)._zod.def.type),
+        )
+        .map(([name]) => name),
+    );
+  return {
+    names: Object.keys(schema.shape),
+    flags: ofType('boolean'),
+    json: ofType('array', 'object', 'record'),
+  };
+}
+
+export const columnsOf = Object.fromEntries(
+  Object.entries(allTables).map(([table, schema]) => [table, describe(schema)]),
+) as Record<TableName, Columns>;
+
+export function encodeValue({ json }: Columns, column: string, value: unknown): unknown {
+  if (typeof value === 'boolean') return Number(value);
+  return value !== null && json.has(column) ? JSON.stringify(value) : value;
+}
+
+export function encodeRow(columns: Columns, row: StoredRow): StoredRow {
+  return Object.fromEntries(
+    Object.entries(row).map(([column, value]) => [column, encodeValue(columns, column, value)]),
+  );
+}
+
+/** Changes the row in place. */
+export function decodeRow({ flags, json }: Columns, row: StoredRow): StoredRow {
+  for (const column of flags) if (typeof row[column] === 'number') row[column] = row[column] === 1;
+  for (const column of json) if (typeof row[column] === 'string') row[column] = JSON.parse(row[column]);
+  return row;
+}

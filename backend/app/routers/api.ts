@@ -1,0 +1,78 @@
+import { splitRouteKey } from '@cockpit/core/api/address';
+import { dispatch, type ApiRequest } from '@cockpit/core/api/dispatch';
+import { invalid } from '@cockpit/core/api/errors';
+import { apiHeaders } from '@cockpit/core/api/headers';
+import { routeTable } from '@cockpit/core/api/routes';
+import { globalStore } from '@cockpit/core/store/stores';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import { readCredentials, tokenCookie } from '../services/credentials';
+import type { Settings } from '../settings';
+import type { RouterOptions } from './options';
+
+/** Who sent a request, and how it should be dated and deduplicated. */
+export function requestEnvelope(
+  settings: Settings,
+  request: FastifyRequest,
+): Omit<ApiRequest, 'route' | 'input'> {
+  const { headers } = request;
+  return {
+    ...readCredentials(settings, headers, headers[apiHeaders.cookieUser]),
+    clientAddress: request.ip,
+    idempotencyKey: headers[apiHeaders.idempotencyKey] as string | undefined,
+    editAgeMs: Number(headers[apiHeaders.editAge] ?? 0),
+  };
+}
+
+function inputOf({ query, body = {}, params }: FastifyRequest): object {
+  if (typeof body !== 'object' || body === null || Array.isArray(body)) {
+    throw invalid(undefined, 'Send the body as a JSON object');
+  }
+  return { ...(query as object), ...body, ...(params as object) };
+}
+
+/** The web build's token goes into an HttpOnly cookie, out of reach of scripts. Each visit renews it. */
+function keepTokenInCookie(
+  route: string,
+  request: FastifyRequest,
+  reply: FastifyReply,
+  sent: string | undefined,
+  body: unknown,
+): unknown {
+  const store = (token: string | null): unknown =>
+    reply.header('set-cookie', tokenCookie(request.headers, token, request.protocol === 'https'));
+  if (route === 'POST /auth/logout') store(null);
+  if (route === 'GET /me' && sent) store(sent);
+  const { token } = (body ?? {}) as { token?: unknown };
+  if (typeof token !== 'string') return body;
+  store(token);
+  return { ...(body as object), token: '' };
+}
+
+export async function apiRouter(app: FastifyInstance, { ports, settings }: RouterOptions): Promise<void> {
+  app.get('/health', async (request, reply) => {
+    await globalStore(ports.engine).teams.get('');
+    return reply.send({ status: 'ok' });
+  });
+
+  for (const [key, route] of routeTable) {
+    const { method, path } = splitRouteKey(key);
+    app.route({
+      method,
+      url: path,
+      bodyLimit: route.maxBodyBytes,
+      async handler(request, reply) {
+        const envelope = requestEnvelope(settings, request);
+        const { status, body } = await dispatch(ports, route, {
+          ...envelope,
+          route: key,
+          input: inputOf(request),
+        });
+        reply.code(status).header('cache-control', 'no-store');
+        reply.header(apiHeaders.serverTime, ports.clock.now().toISOString());
+        return reply.send(
+          envelope.expectedUserId ? keepTokenInCookie(key, request, reply, envelope.token, body) : body,
+        );
+      },
+    });
+  }
+}

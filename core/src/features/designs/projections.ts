@@ -1,0 +1,4 @@
+import type { ProjectionsFor } from '../../offline/projection';
+import type { designRoutes } from './routes';
+
+export const designProjections: ProjectionsFor<typeof designRoutes> = {};

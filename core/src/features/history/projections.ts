@@ -1,0 +1,4 @@
+import type { ProjectionsFor } from '../../offline/projection';
+import type { historyRoutes } from './routes';
+
+export const historyProjections: ProjectionsFor<typeof historyRoutes> = {};

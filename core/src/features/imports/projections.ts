@@ -1,0 +1,4 @@
+import type { ProjectionsFor } from '../../offline/projection';
+import type { importRoutes } from './routes';
+
+export const importProjections: ProjectionsFor<typeof importRoutes> = {};

@@ -1,0 +1,4 @@
+import type { ProjectionsFor } from '../../offline/projection';
+import type { notificationRoutes } from './routes';
+
+export const notificationProjections: ProjectionsFor<typeof notificationRoutes> = {};

@@ -1,0 +1,4 @@
+import type { ProjectionsFor } from '../../offline/projection';
+import type { qaRoutes } from './routes';
+
+export const qaProjections: ProjectionsFor<typeof qaRoutes> = {};

@@ -1,0 +1,61 @@
+import type { TeamScope } from '../../api/context';
+import { conflict, notFound } from '../../api/errors';
+import type { Secrets } from '../../ports';
+import { userRoom } from '../../ports/events';
+import { limits } from '../../rules/limits';
+import type { UserRecord } from '../../schemas/accounts';
+import type { Member, Role, Team, TeamRecord } from '../../schemas/teams';
+import type { GlobalStore } from '../../store/stores';
+
+// No 0, O, 1, I or L, which are misread.
+const CODE_ALPHABET = 'ABCDEFGHJKMNPQRSTUVWXYZ23456789';
+
+export async function unusedInviteCode({ teams }: GlobalStore, secrets: Secrets): Promise<string> {
+  for (;;) {
+    const code = Array.from({ length: 6 }, () => CODE_ALPHABET[secrets.randomInt(CODE_ALPHABET.length)]).join(
+      '',
+    );
+    if ((await teams.count({ inviteCode: code })) === 0) return code;
+  }
+}
+
+export function teamAsSeenBy(
+  { revision: _revision, ...team }: TeamRecord,
+  { role }: Pick<Member, 'role'>,
+): Team {
+  return { ...team, inviteCode: role === 'lead' ? team.inviteCode : null };
+}
+
+export async function admitMember(scope: TeamScope, user: UserRecord, role: Role): Promise<Member> {
+  const { store, global, team, now } = scope;
+  const claimed = await global.users.updateWhere(
+    { id: user.id, currentTeamId: null },
+    { currentTeamId: team.id },
+  );
+  if (!claimed) throw conflict('already_in_team', 'You’re already in a team. Leave it first.');
+  if ((await store.members.count({ leftAt: null })) >= limits.teamMembers) {
+    throw conflict('team_full', `A team holds up to ${limits.teamMembers} people`);
+  }
+  // Sockets opened before joining are in no team's room.
+  scope.events.disconnect(userRoom(user.id));
+
+  const membership = { role, displayName: user.displayName, email: user.email, joinedAt: now, leftAt: null };
+  const former = await store.members.get(user.id);
+  if (former) return store.members.update(former, membership);
+  return store.members.insert({
+    ...scope.stamp(user.id),
+    teamId: team.id,
+    userId: user.id,
+    mutedTypes: [],
+    ...membership,
+  });
+}
+
+/** Answers 404 for `field` unless the id is unset or a current member's. */
+export async function checkMember(
+  { store }: TeamScope,
+  userId: string | null | undefined,
+  field: string,
+): Promise<void> {
+  if (userId && (await store.members.require(userId, field)).leftAt) throw notFound(field);
+}

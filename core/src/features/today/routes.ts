@@ -1,0 +1,31 @@
+import * as z from 'zod';
+import { route } from '../../api/route';
+import { dayInZone } from '../../rules/dates';
+import { day } from '../../schemas/fields';
+import { todaySchema } from '../../schemas/today';
+import { readNextDemo } from '../events/nextDemo';
+import { readFocusList } from '../focus/list';
+import { openProjectIds } from '../projects/lookup';
+import { readReviewQueue } from '../reviews/queue';
+import { readSprintView } from '../sprints/view';
+
+export const todayRoutes = {
+  'GET /today': route({
+    summary: 'The caller’s focus list and review queue, the next demo and every active sprint',
+    access: 'member',
+    input: z.object({ date: day.optional() }),
+    output: todaySchema,
+    async run(context, { date = dayInZone(context.now, context.team.timeZone) }) {
+      const projectIds = await openProjectIds(context);
+      const active = await context.store.sprints.list({
+        where: { state: 'active', projectId: { in: projectIds } },
+      });
+      return {
+        ...(await readFocusList(context, date)),
+        nextDemo: await readNextDemo(context, projectIds),
+        reviewQueue: await readReviewQueue(context, projectIds),
+        sprints: await Promise.all(active.map((sprint) => readSprintView(context, sprint))),
+      };
+    },
+  }),
+};

@@ -1,0 +1,18 @@
+import * as z from 'zod';
+import { limits } from '../rules/limits';
+import { id, instant, requiredText, stamped, wholeNumber } from './fields';
+
+export const sprintEventSchema = z.object({
+  ...stamped,
+  projectId: id,
+  sprintId: id,
+  kind: z.enum(['review', 'demo'], 'Choose review or demo'),
+  title: requiredText(limits.title, 'Enter a title'),
+  startsAt: instant,
+  durationMin: wholeNumber(1, 1_440),
+  /** Rises with each edit, as a calendar file's SEQUENCE must. */
+  revision: z.number(),
+  /** A cancelled event stays, so that devices can be told to take it out of their calendars. */
+  cancelledAt: instant.nullable(),
+});
+export type SprintEvent = z.infer<typeof sprintEventSchema>;

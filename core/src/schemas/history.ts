@@ -1,0 +1,49 @@
+import * as z from 'zod';
+import { day, id, itemType, stamped } from './fields';
+
+export const historyKind = z.enum([
+  'task_created',
+  'task_started',
+  'task_stopped',
+  'task_done',
+  'task_reopened',
+  'task_estimated',
+  'task_assigned',
+  'task_renamed',
+  'task_moved',
+  'task_blocked',
+  'task_unblocked',
+  'task_deleted',
+  'spend_added',
+  'spend_changed',
+  'spend_deleted',
+  'scope_approved',
+  'scope_rejected',
+  'sprint_started',
+  'sprint_closed',
+  'release_state',
+  'release_moved',
+  'event_scheduled',
+  'event_moved',
+  'event_cancelled',
+]);
+export type HistoryKind = z.infer<typeof historyKind>;
+
+/** One change to one item. A task's history, a day's detail and the digest are all read from these. */
+export const historyEntrySchema = z.object({
+  ...stamped,
+  projectId: id,
+  sprintId: id.nullable(),
+  actorId: id,
+  kind: historyKind,
+  refType: itemType,
+  refId: id,
+  title: z.string(),
+  /** The changed field's old and new value, as the API writes it. */
+  before: z.string().nullable(),
+  after: z.string().nullable(),
+  /** The task's points, or the request's change in scope. */
+  points: z.number().nullable(),
+  day,
+});
+export type HistoryEntry = z.infer<typeof historyEntrySchema>;

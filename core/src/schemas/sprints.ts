@@ -1,0 +1,44 @@
+import * as z from 'zod';
+import { limits } from '../rules/limits';
+import {
+  amount,
+  currency,
+  day,
+  id,
+  instant,
+  requiredText,
+  stamped,
+  timeZone,
+  weekdays,
+  wholeNumber,
+} from './fields';
+
+export const sprintSchema = z.object({
+  ...stamped,
+  projectId: id,
+  name: requiredText(limits.name, 'Enter a name'),
+  startDate: day,
+  endDate: day,
+  committedPoints: wholeNumber(0, limits.sprintPoints),
+  budgetTotal: amount,
+  currency,
+  state: z.enum(['planned', 'active', 'closed']),
+  timeZone,
+  workingDays: weekdays,
+  daysOff: z.array(day).max(limits.sprintDays + 1, 'A sprint can’t have that many days off'),
+  startedAt: instant.nullable(),
+  closedAt: instant.nullable(),
+});
+export type Sprint = z.infer<typeof sprintSchema>;
+
+export const newSprintRequest = sprintSchema
+  .pick({
+    projectId: true,
+    name: true,
+    startDate: true,
+    endDate: true,
+    committedPoints: true,
+    budgetTotal: true,
+    currency: true,
+  })
+  .extend({ id: id.optional(), daysOff: sprintSchema.shape.daysOff.default([]) });

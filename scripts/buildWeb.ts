@@ -1,0 +1,35 @@
+import { readFile, writeFile } from 'node:fs/promises';
+import { promisify } from 'node:util';
+import { brotliCompress, constants, gzip } from 'node:zlib';
+import { runExpo } from './runExpo';
+import { buildIfStale, filesUnder } from './staleness';
+
+const inputs = [
+  ...['app', 'src', 'assets', 'public', 'app.config.ts', 'metro.config.js', 'babel.config.js'].map(
+    (path) => `frontend/${path}`,
+  ),
+  'core/src',
+  'package-lock.json',
+  'scripts/buildWeb.ts',
+];
+
+async function precompress(file: string, quality: number): Promise<void> {
+  const content = await readFile(file);
+  await writeFile(`${file}.gz`, await promisify(gzip)(content));
+  await writeFile(
+    `${file}.br`,
+    await promisify(brotliCompress)(content, { params: { [constants.BROTLI_PARAM_QUALITY]: quality } }),
+  );
+}
+
+export function buildWeb(): Promise<void> {
+  // The best compression takes several seconds, which a quick rebuild can do without.
+  const quality = process.env.QUICK_BUILD ? 1 : constants.BROTLI_MAX_QUALITY;
+  const settings = [quality, Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_'))];
+  return buildIfStale({ output: 'dist/web', inputs, settings }, async (folder) => {
+    console.log('Building the web app. The first time takes a minute or two.');
+    runExpo(['export', '--platform', 'web', '--output-dir', folder]);
+    const compressible = filesUnder(folder).filter((file) => /\.(js|css|html|json|ttf|svg)$/.test(file));
+    await Promise.all(compressible.map((file) => precompress(file, quality)));
+  });
+}
