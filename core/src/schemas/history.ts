@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { day, id, itemType, stamped } from './fields';
+import { pageRequest } from './pages';
 
 export const historyKind = z.enum([
   'task_created',
@@ -39,7 +40,7 @@ export const historyEntrySchema = z.object({
   refType: itemType,
   refId: id,
   title: z.string(),
-  /** The changed field's old and new value, as the API writes it. */
+  /** The changed field's old and new value, as the API writes it. An amount is followed by its currency. */
   before: z.string().nullable(),
   after: z.string().nullable(),
   /** The task's points, or the request's change in scope. */
@@ -47,3 +48,30 @@ export const historyEntrySchema = z.object({
   day,
 });
 export type HistoryEntry = z.infer<typeof historyEntrySchema>;
+
+export const historyRequest = pageRequest
+  .extend({
+    refId: id.optional(),
+    sprintId: id.optional(),
+    day: day.optional(),
+    kinds: z
+      .string()
+      .max(1_000)
+      .transform((list) => list.split(','))
+      .pipe(z.array(z.enum(historyKind.options, 'Name kinds such as task_done,task_reopened')))
+      .optional(),
+  })
+  .refine(({ refId, sprintId }) => refId || sprintId, { error: 'Name an item or a sprint', path: ['refId'] });
+
+/** How far a member has read the digest. Its id is the member's. */
+export const digestMarkSchema = z.object({ ...stamped, throughSeq: z.number() });
+
+export const digestSchema = z.object({
+  /** Newest first. */
+  items: z.array(historyEntrySchema),
+  /** Whether older news was left out to keep it short. */
+  hasMore: z.boolean(),
+  /** What to send to dismiss all of this and nothing newer. */
+  throughSeq: z.number(),
+});
+export type Digest = z.infer<typeof digestSchema>;

@@ -12,3 +12,13 @@ export const spendEntrySchema = z.object({
   createdBy: id,
 });
 export type SpendEntry = z.infer<typeof spendEntrySchema>;
+
+export const spendChangesSchema = spendEntrySchema.pick({ amount: true, note: true, date: true }).partial();
+export type SpendChanges = z.infer<typeof spendChangesSchema>;
+
+/** Without a date, it is the day in the sprint's zone on which the entry was made. */
+export const newSpendRequest = spendEntrySchema.pick({ sprintId: true, amount: true }).extend({
+  id: id.optional(),
+  note: spendEntrySchema.shape.note.default(''),
+  date: day.optional(),
+});
