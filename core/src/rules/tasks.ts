@@ -21,3 +21,7 @@ export function taskKey(projectKey: string, task: Pick<Task, 'number'>): string 
 export function sumPoints(tasks: readonly Pick<Task, 'points'>[]): number {
   return tasks.reduce((sum, task) => sum + task.points, 0);
 }
+
+export function latestDoneFirst(a: Task, b: Task): number {
+  return Date.parse(b.doneAt ?? b.createdAt) - Date.parse(a.doneAt ?? a.createdAt) || b.seq - a.seq;
+}

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { limits } from '../rules/limits';
+import { workflowSections } from '../rules/projects';
 import { id, instant, requiredText, stamped } from './fields';
 import { sprintSchema } from './sprints';
 
@@ -25,3 +26,12 @@ export const projectSummarySchema = projectSchema.extend({
 export type ProjectSummary = z.infer<typeof projectSummarySchema>;
 
 export const newProjectRequest = projectSchema.pick({ name: true, key: true }).extend({ id: id.optional() });
+
+export const projectChangesSchema = projectSchema.pick({ name: true, key: true }).partial();
+
+/** `waiting` counts what needs the caller. */
+const sectionCountsSchema = z.object({ total: z.number(), open: z.number(), waiting: z.number() });
+export type SectionCounts = z.infer<typeof sectionCountsSchema>;
+
+export const workflowSchema = z.record(z.enum(workflowSections), sectionCountsSchema);
+export type Workflow = z.infer<typeof workflowSchema>;

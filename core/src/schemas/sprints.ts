@@ -42,3 +42,16 @@ export const newSprintRequest = sprintSchema
     currency: true,
   })
   .extend({ id: id.optional(), daysOff: sprintSchema.shape.daysOff.default([]) });
+
+export const sprintChangesSchema = sprintSchema
+  .pick({ name: true, startDate: true, endDate: true, committedPoints: true, budgetTotal: true, currency: true, daysOff: true })
+  .partial();
+export type SprintChanges = z.infer<typeof sprintChangesSchema>;
+
+export const sprintSummarySchema = sprintSchema.extend({
+  /** How a closed sprint ended. */
+  outcome: z.object({ total: z.number(), remaining: z.number(), progressPct: z.number().nullable() }).nullable(),
+});
+export type SprintSummary = z.infer<typeof sprintSummarySchema>;
+
+export const sprintStateFilter = z.enum(['planned', 'active', 'closed', 'open'], 'Choose planned, active, closed or open');

@@ -1,22 +1,53 @@
-import { conflict, invalid } from '../../api/errors';
+import type { MemberContext } from '../../api/context';
 import { route } from '../../api/route';
-import { sprintLengthProblem } from '../../rules/sprints';
-import { byId } from '../../schemas/fields';
-import { newSprintRequest, sprintSchema } from '../../schemas/sprints';
+import { sprintStatesOf } from '../../rules/sprints';
+import { byId, id } from '../../schemas/fields';
+import { pageOf, pageRequest } from '../../schemas/pages';
+import { planningSchema } from '../../schemas/planning';
+import { newSprintRequest, sprintChangesSchema, sprintSchema, sprintStateFilter, sprintSummarySchema, type Sprint } from '../../schemas/sprints';
 import { sprintViewSchema } from '../../schemas/sprintView';
-import { recordHistory } from '../history/record';
-import { requireInProject, requireProject } from '../projects/lookup';
-import { amountIn } from './amounts';
+import { listPage } from '../../store/paging';
+import { openProjectIds, requireInProject, requireProject } from '../projects/lookup';
+import { changeSprint, checkPlan, deleteSprint } from './editing';
+import { closeSprint, startSprint } from './lifecycle';
+import { LATEST_START_FIRST, readPlanning, withOutcomes } from './planning';
 import { readSprintView } from './view';
 
+function requireSprint(context: MemberContext, sprintId: string): Promise<Sprint> {
+  return requireInProject(context, context.store.sprints, sprintId);
+}
+
 export const sprintRoutes = {
+  'GET /sprints': route({
+    summary: 'Sprints, the latest start first. The state `open` means planned or active',
+    access: 'member',
+    input: pageRequest.extend({ projectId: id.optional(), state: sprintStateFilter.optional() }),
+    output: pageOf(sprintSummarySchema),
+    async run(context, { projectId, state, ...request }) {
+      if (projectId) await requireProject(context, projectId, 'projectId');
+      const where = {
+        projectId: projectId ?? { in: await openProjectIds(context) },
+        state: { in: sprintStatesOf(state) },
+      };
+      const page = await listPage(context.store.sprints, { where, orderBy: LATEST_START_FIRST }, request);
+      return { ...page, items: await withOutcomes(context, page.items) };
+    },
+  }),
+
   'GET /sprints/:id': route({
     summary: 'A sprint with its tasks, spend, events, burndown and budget',
     access: 'member',
     input: byId,
     output: sprintViewSchema,
-    run: async (context, { id }) =>
-      readSprintView(context, await requireInProject(context, context.store.sprints, id)),
+    run: async (context, input) => readSprintView(context, await requireSprint(context, input.id)),
+  }),
+
+  'GET /projects/:id/planning': route({
+    summary: 'Recent velocity, and the work and scope that no sprint holds yet',
+    access: 'member',
+    input: byId,
+    output: planningSchema,
+    run: async (context, input) => readPlanning(context, (await requireProject(context, input.id)).id),
   }),
 
   'POST /sprints': route({
@@ -25,14 +56,12 @@ export const sprintRoutes = {
     input: newSprintRequest,
     output: sprintSchema,
     status: 201,
-    async run(context, { id, ...plan }) {
+    async run(context, { id: sprintId, ...plan }) {
       await requireProject(context, plan.projectId, 'projectId');
-      const problem = sprintLengthProblem(plan);
-      if (problem) throw invalid('endDate', problem);
       return context.store.sprints.insert({
-        ...context.stamp(id),
+        ...context.stamp(sprintId),
         ...plan,
-        budgetTotal: amountIn(plan.currency, plan.budgetTotal, 'budgetTotal'),
+        ...checkPlan(plan),
         state: 'planned',
         timeZone: context.team.timeZone,
         workingDays: context.team.workingDays,
@@ -42,30 +71,37 @@ export const sprintRoutes = {
     },
   }),
 
+  'PATCH /sprints/:id': route({
+    summary: 'Change a sprint that isn’t closed',
+    access: 'lead',
+    input: sprintChangesSchema.extend({ id }),
+    output: sprintSchema,
+    run: async (context, { id: sprintId, ...changes }) =>
+      changeSprint(context, await requireSprint(context, sprintId), changes),
+  }),
+
   'POST /sprints/:id/start': route({
     summary: 'Start a planned sprint',
     access: 'lead',
     input: byId,
     output: sprintSchema,
-    async run(context, { id }) {
-      const { store, team, now } = context;
-      const sprint = await requireInProject(context, store.sprints, id);
-      if (sprint.state !== 'planned')
-        throw conflict('not_planned', `${sprint.name} is already ${sprint.state}`);
-      const active = await store.sprints.first({ where: { projectId: sprint.projectId, state: 'active' } });
-      if (active) throw conflict('sprint_active', `${active.name} is still active. Close it first.`);
-      const { timeZone, workingDays } = team;
-      await recordHistory({ ...context, editedAt: now }, timeZone, [
-        {
-          kind: 'sprint_started',
-          refType: 'sprint',
-          refId: id,
-          sprintId: id,
-          projectId: sprint.projectId,
-          title: sprint.name,
-        },
-      ]);
-      return store.sprints.update(sprint, { state: 'active', startedAt: now, timeZone, workingDays });
-    },
+    run: async (context, input) => startSprint(context, await requireSprint(context, input.id)),
+  }),
+
+  'POST /sprints/:id/close': route({
+    summary: 'Close the active sprint, carrying unfinished tasks to a planned one or leaving them',
+    access: 'lead',
+    input: byId.extend({ carryToSprintId: id.nullish() }),
+    output: sprintSchema,
+    run: async (context, input) =>
+      closeSprint(context, await requireSprint(context, input.id), input.carryToSprintId ?? null),
+  }),
+
+  'DELETE /sprints/:id': route({
+    summary: 'Delete a sprint with its tasks and spend, and cancel its events',
+    access: 'lead',
+    input: byId,
+    output: null,
+    run: async (context, input) => deleteSprint(context, await requireSprint(context, input.id)),
   }),
 };

@@ -1,6 +1,7 @@
 import type { MemberContext } from '../../api/context';
 import { conflict } from '../../api/errors';
 import { dayInZone, latest } from '../../rules/dates';
+import { isLockedBy } from '../../rules/sprints';
 import { taskTransition } from '../../rules/tasks';
 import type { Sprint } from '../../schemas/sprints';
 import type { Task, TaskChanges } from '../../schemas/tasks';
@@ -18,8 +19,7 @@ async function checkUnlocked(
   changes: TaskChanges,
 ): Promise<void> {
   if (sprint.state !== 'closed' || Object.keys(changes).every((field) => field === 'releaseId')) return;
-  const snapshot = await store.sprintSnapshots.get(sprint.id);
-  if (snapshot?.done.some(({ id }) => id === task.id)) {
+  if (isLockedBy(await store.sprintSnapshots.get(sprint.id), task)) {
     throw conflict('task_locked', `This task was done when ${sprint.name} closed, so it can’t change`);
   }
 }
@@ -33,6 +33,9 @@ export async function changeTask(context: MemberContext, task: Task, requested: 
   );
   let sprint = await store.sprints.require(task.sprintId);
   await checkUnlocked(context, task, sprint, changes);
+  if (changes.blockedReason && (changes.status ?? task.status) === 'done') {
+    throw conflict('task_done', 'This task is done, so it can’t be blocked', 'blockedReason');
+  }
   await checkMember(context, changes.assigneeId, 'assigneeId');
   await checkLink(store.releases, changes.releaseId, task.projectId, 'releaseId');
   if (changes.sprintId) {

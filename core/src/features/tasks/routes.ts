@@ -1,10 +1,17 @@
+import * as z from 'zod';
 import { route } from '../../api/route';
+import { latest } from '../../rules/dates';
 import { byId, id } from '../../schemas/fields';
+import { teamWorkSchema } from '../../schemas/planning';
 import { newTaskRequest, taskChangesSchema, taskSchema, type Task } from '../../schemas/tasks';
-import { checkLink, requireInProject } from '../projects/lookup';
+import { recordHistory } from '../history/record';
+import { checkLink, openProjectIds, requireInProject, requireProject } from '../projects/lookup';
 import { checkMember } from '../teams/membership';
 import { addTasks } from './addTasks';
 import { changeTask } from './changeTask';
+import { taskHappening } from './happenings';
+import { removeTasks } from './removeTasks';
+import { readTeamWork } from './teamWork';
 
 export const taskRoutes = {
   'GET /tasks/:id': route({
@@ -37,5 +44,31 @@ export const taskRoutes = {
     output: taskSchema,
     run: async (context, { id: taskId, ...changes }) =>
       changeTask(context, await requireInProject(context, context.store.tasks, taskId), changes),
+  }),
+
+  'DELETE /tasks/:id': route({
+    summary: 'Delete a task',
+    access: 'lead',
+    input: byId,
+    output: null,
+    async run(context, input) {
+      const task = await requireInProject(context, context.store.tasks, input.id);
+      const { timeZone } = await context.store.sprints.require(task.sprintId);
+      await removeTasks(context, [task.id]);
+      const editedAt = latest(context.editedAt, task.createdAt);
+      await recordHistory({ ...context, editedAt }, timeZone, [taskHappening(task, 'task_deleted')]);
+    },
+  }),
+
+  'GET /team-work': route({
+    summary: 'Who is on what, what they finished lately and points per person',
+    access: 'member',
+    input: z.object({ projectId: id.optional() }),
+    output: teamWorkSchema,
+    async run(context, { projectId }) {
+      if (!projectId) return readTeamWork(context, await openProjectIds(context));
+      await requireProject(context, projectId, 'projectId');
+      return readTeamWork(context, [projectId]);
+    },
   }),
 };

@@ -58,6 +58,7 @@ export const sprints: TableDefinitions = {
     indexes: [
       ['sprintId', 'seq'],
       ['releaseId', 'seq'],
+      ['projectId', 'doneAt'],
     ],
   },
 };
