@@ -19,7 +19,10 @@ export function suggestedCommitment(
   sprint: SprintCalendar,
 ): number | null {
   if (recent.length === 0) return null;
-  const rates = recent.reduce((sum, { donePoints, workingDayCount }) => sum + donePoints / workingDayCount, 0);
+  const rates = recent.reduce(
+    (sum, { donePoints, workingDayCount }) => sum + donePoints / workingDayCount,
+    0,
+  );
   return Math.min(Math.round((rates / recent.length) * workingDaysOf(sprint).length), limits.sprintPoints);
 }
 
@@ -39,7 +42,9 @@ export function loadByPerson(tasks: readonly Pick<Task, 'assigneeId' | 'points' 
 /** `Sprint 14` is followed by `Sprint 15`, and `Launch` by `Launch 2`. */
 export function nextSprintName(name: string): string {
   const [, before, digits, after] = /^(.*?)(\d{1,9})(\D*)$/s.exec(name) ?? [];
-  const next = digits ? `${before}${String(Number(digits) + 1).padStart(digits.length, '0')}${after}` : `${name} 2`;
+  const next = digits
+    ? `${before}${String(Number(digits) + 1).padStart(digits.length, '0')}${after}`
+    : `${name} 2`;
   return next.slice(-limits.name);
 }
 
@@ -71,12 +76,14 @@ export function proposeSprint({ previous, velocity, today, workingDays, first }:
     return { ...first, ...dates, committedPoints: 0, budgetTotal: '0', daysOff: [] };
   }
   const wholeWeeks = Math.max(1, Math.round(daysBetween(previous.startDate, previous.endDate) / 7));
-  const earliest = previous.state === 'closed' ? today : latest(today, addDays(previous.endDate, 1));
+  const closedEarly = previous.state === 'closed' && today < previous.endDate;
+  const earliest = closedEarly ? today : latest(today, addDays(previous.endDate, 1));
   const dates = sprintDatesFrom(earliest, wholeWeeks * 7, workingDays);
   return {
     ...dates,
     name: nextSprintName(previous.name),
-    committedPoints: suggestedCommitment(velocity, { ...dates, workingDays, daysOff: [] }) ?? previous.committedPoints,
+    committedPoints:
+      suggestedCommitment(velocity, { ...dates, workingDays, daysOff: [] }) ?? previous.committedPoints,
     budgetTotal: previous.budgetTotal,
     currency: previous.currency,
     daysOff: [],
