@@ -63,3 +63,9 @@ export const joinTeamRequest = z.object({
     .overwrite((code) => code.replace(/[\s-]/g, '').toUpperCase())
     .regex(/^[A-Z0-9]{6}$/, 'An invite code has 6 letters and digits'),
 });
+
+export const teamChangesRequest = teamRecordSchema
+  .pick({ name: true, timeZone: true, workingDays: true })
+  .partial();
+
+export const byUserId = z.object({ userId: id });

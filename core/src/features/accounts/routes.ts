@@ -1,41 +1,20 @@
-import { ApiError } from '../../api/errors';
+import * as z from 'zod';
 import { route } from '../../api/route';
+import { writeTeam } from '../../api/teamScope';
 import { tokenRoom } from '../../ports/events';
-import { loginRequest, signedInSchema } from '../../schemas/accounts';
+import { accountSchema, codeField, deleteAccountRequest, newPasswordRequest, profileRequest, userSchema } from '../../schemas/accounts';
 import { nothing } from '../../schemas/fields';
 import { meSchema } from '../../schemas/teams';
-import { teamAsSeenBy } from '../teams/membership';
 import { teamStore } from '../../store/stores';
-import { issueToken, nameFromAddress, publicUser } from './signIn';
+import { teamAsSeenBy } from '../teams/membership';
+import { mailsCodes, redeemCode } from './codes';
+import { deleteAccount } from './deleteAccount';
+import { asksForPassword, checkOwner, replacePassword, revokeTokens, tokenCutoff } from './security';
+import { notSetUp, publicUser } from './signIn';
+import { signInRoutes } from './signInRoutes';
 
 export const accountRoutes = {
-  'POST /auth/login': route({
-    summary: 'Sign in with a password. A new address makes an account.',
-    access: 'public',
-    input: loginRequest,
-    output: signedInSchema,
-    async run(context, { email, password }) {
-      const { global, ports, now } = context;
-      const { passwords } = ports.signIn;
-      const known = await global.users.first({ where: { email } });
-      if (known && !(known.passwordHash && (await passwords.verify(known.passwordHash, password)))) {
-        throw new ApiError(401, 'wrong_password', 'Wrong password', 'password');
-      }
-      const user =
-        known ??
-        (await global.users.insert({
-          id: ports.secrets.uuid(),
-          email,
-          displayName: nameFromAddress(email),
-          authProvider: 'email',
-          createdAt: now,
-          passwordHash: await passwords.hash(password),
-          emailProven: false,
-          currentTeamId: null,
-        }));
-      return issueToken(context, user);
-    },
-  }),
+  ...signInRoutes,
 
   'POST /auth/logout': route({
     summary: 'Revoke the token of this device',
@@ -61,6 +40,84 @@ export const accountRoutes = {
         team: team && member && teamAsSeenBy(team, member),
         role: member?.role ?? null,
       };
+    },
+  }),
+
+  'PATCH /me': route({
+    summary: 'Change one’s own name',
+    access: 'user',
+    input: profileRequest,
+    output: userSchema,
+    async run({ global, ports, user, now }, changes) {
+      if (!user.currentTeamId) return publicUser(await global.users.update(user, changes));
+      return writeTeam(ports, { teamId: user.currentTeamId, actorId: user.id, now }, async (scope) => {
+        await scope.store.members.updateWhere({ id: user.id }, changes);
+        return publicUser(await scope.global.users.update(user, changes));
+      });
+    },
+  }),
+
+  'GET /auth/account': route({
+    summary: 'How the account is secured',
+    access: 'user',
+    input: nothing,
+    output: accountSchema,
+    async run(context) {
+      const { global, user, tokenId, now } = context;
+      return {
+        hasPassword: user.passwordHash !== null,
+        asksForPassword: await asksForPassword(context),
+        emailProven: user.emailProven,
+        otherDevices: await global.tokens.count({
+          userId: user.id,
+          id: { not: tokenId },
+          lastUsedAt: { gte: tokenCutoff(now) },
+        }),
+      };
+    },
+  }),
+
+  'POST /auth/prove': route({
+    summary: 'Prove one’s address with a code that was mailed to it',
+    access: 'user',
+    input: z.object({ code: codeField }),
+    output: null,
+    async run(context, { code }) {
+      if (!mailsCodes(context)) throw notSetUp('Mail is not set up on this server');
+      await redeemCode(context, { email: context.user.email, code }, { status: 403 });
+      await context.global.users.update(context.user, { emailProven: true });
+    },
+  }),
+
+  'POST /auth/password': route({
+    summary: 'Set or change the password, which signs out the other devices',
+    access: 'user',
+    input: newPasswordRequest,
+    output: null,
+    async run(context, { currentPassword, password }) {
+      const { ports, global, user, tokenId } = context;
+      await checkOwner(context, currentPassword);
+      await replacePassword(ports, user.id, password, tokenId);
+      await global.tokens.updateWhere({ id: tokenId }, { passwordless: false });
+    },
+  }),
+
+  'POST /auth/logout-others': route({
+    summary: 'Revoke the tokens of every other device',
+    access: 'user',
+    input: nothing,
+    output: null,
+    run: ({ ports, user, tokenId }) => revokeTokens(ports, user.id, tokenId),
+  }),
+
+  'POST /auth/delete-account': route({
+    summary: 'Delete the account',
+    access: 'user',
+    input: deleteAccountRequest,
+    output: null,
+    async run(context, { currentPassword }) {
+      await checkOwner(context, currentPassword);
+      await deleteAccount(context);
     },
   }),
 };

@@ -1,4 +1,4 @@
-import type { TeamScope } from '../../api/context';
+import type { MemberContext, TeamScope } from '../../api/context';
 import { conflict, notFound } from '../../api/errors';
 import type { Secrets } from '../../ports';
 import { userRoom } from '../../ports/events';
@@ -51,11 +51,22 @@ export async function admitMember(scope: TeamScope, user: UserRecord, role: Role
   });
 }
 
+export async function replaceInviteCode({ global, ports, team }: MemberContext): Promise<TeamRecord> {
+  return global.teams.update(team, { inviteCode: await unusedInviteCode(global, ports.secrets) });
+}
+
+/** Answers 404 unless the id is a current member's. */
+export async function requireMember({ store }: TeamScope, userId: string, field?: string): Promise<Member> {
+  const member = await store.members.require(userId, field);
+  if (member.leftAt) throw notFound(field);
+  return member;
+}
+
 /** Answers 404 for `field` unless the id is unset or a current member's. */
 export async function checkMember(
-  { store }: TeamScope,
+  scope: TeamScope,
   userId: string | null | undefined,
   field: string,
 ): Promise<void> {
-  if (userId && (await store.members.require(userId, field)).leftAt) throw notFound(field);
+  if (userId) await requireMember(scope, userId, field);
 }

@@ -28,9 +28,17 @@ export const accounts: TableDefinitions = {
   },
   tokens: {
     owner: 'global',
-    columns: { userId: 'text', createdAt: 'text', lastUsedAt: 'text' },
+    columns: { userId: 'text', passwordless: 'flag', createdAt: 'text', lastUsedAt: 'text' },
     indexes: [['userId']],
   },
+  identities: {
+    owner: 'global',
+    columns: { userId: 'text', provider: 'text', refreshToken: 'text?' },
+    indexes: [['userId']],
+  },
+  signInCodes: { owner: 'global', columns: { digest: 'text', expiresAt: 'text' } },
+  signInTries: { owner: 'global', columns: { limitKey: 'text', expiresAt: 'text' }, indexes: [['limitKey']] },
+  signInPasses: { owner: 'global', columns: { content: 'text', expiresAt: 'text' } },
   receipts: {
     owner: 'global',
     columns: {
