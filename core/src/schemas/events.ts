@@ -10,9 +10,20 @@ export const sprintEventSchema = z.object({
   title: requiredText(limits.title, 'Enter a title'),
   startsAt: instant,
   durationMin: wholeNumber(1, 1_440),
+  endsAt: instant,
   /** Rises with each edit, as a calendar file's SEQUENCE must. */
   revision: z.number(),
   /** A cancelled event stays, so that devices can be told to take it out of their calendars. */
   cancelledAt: instant.nullable(),
 });
 export type SprintEvent = z.infer<typeof sprintEventSchema>;
+
+export const eventPlanSchema = sprintEventSchema.pick({
+  kind: true,
+  title: true,
+  startsAt: true,
+  durationMin: true,
+});
+export type EventPlan = z.infer<typeof eventPlanSchema>;
+
+export const newEventRequest = eventPlanSchema.extend({ id: id.optional(), sprintId: id });

@@ -11,9 +11,14 @@ export const releases: TableDefinitions = {
       targetDate: 'text',
       firstTargetDate: 'text',
       shippedAt: 'text?',
+      shippedOn: 'text?',
+      timelineRank: 'text',
       notes: 'text?',
     },
-    indexes: [['state', 'targetDate']],
+    indexes: [
+      ['state', 'targetDate'],
+      ['projectId', 'timelineRank', 'seq'],
+    ],
     unique: [{ columns: ['projectId', 'versionKey'] }],
   },
   events: {
@@ -25,12 +30,10 @@ export const releases: TableDefinitions = {
       title: 'text',
       startsAt: 'text',
       durationMin: 'int',
+      endsAt: 'text',
       revision: 'int',
       cancelledAt: 'text?',
     },
-    indexes: [
-      ['sprintId', 'startsAt', 'seq'],
-      ['startsAt', 'seq'],
-    ],
+    indexes: [['sprintId', 'startsAt', 'seq'], ['startsAt', 'seq'], ['endsAt']],
   },
 };

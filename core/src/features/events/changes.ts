@@ -1,0 +1,29 @@
+import type { MemberContext } from '../../api/context';
+import { latest } from '../../rules/dates';
+import { eventCancellation } from '../../rules/events';
+import type { SprintEvent } from '../../schemas/events';
+import { recordHistory, type Happening } from '../history/record';
+
+export function recordEventChange(
+  context: MemberContext,
+  event: SprintEvent,
+  change: Pick<Happening, 'kind' | 'before' | 'after'>,
+): Promise<void> {
+  const { id: refId, projectId, sprintId, title, createdAt } = event;
+  return recordHistory({ ...context, editedAt: latest(context.editedAt, createdAt) }, context.team.timeZone, [
+    { refType: 'event', refId, projectId, sprintId, title, ...change },
+  ]);
+}
+
+export async function cancelEvent(context: MemberContext, event: SprintEvent): Promise<void> {
+  if (event.cancelledAt) return;
+  await context.store.events.update(event, eventCancellation(event, context.now));
+  await recordEventChange(context, event, { kind: 'event_cancelled', before: event.startsAt });
+}
+
+/** For a sprint that is being deleted. Its events outlive it, so that devices learn to take them out. */
+export async function cancelSprintEvents(context: MemberContext, sprintId: string): Promise<void> {
+  for (const event of await context.store.events.list({ where: { sprintId, cancelledAt: null } })) {
+    await cancelEvent(context, event);
+  }
+}
