@@ -1,1 +1,5 @@
-export const qaRoutes = {};
+import { bugRoutes } from './bugRoutes';
+import { testCaseRoutes } from './testCaseRoutes';
+import { testRunRoutes } from './testRunRoutes';
+
+export const qaRoutes = { ...bugRoutes, ...testCaseRoutes, ...testRunRoutes };

@@ -13,7 +13,10 @@ export const rooms: TableDefinitions = {
       releaseId: 'text?',
       createdBy: 'text',
     },
-    indexes: [['projectId', 'seq']],
+    indexes: [
+      ['projectId', 'seq'],
+      ['releaseId', 'seq'],
+    ],
   },
   pins: {
     owner: 'team',
@@ -31,6 +34,7 @@ export const rooms: TableDefinitions = {
   images: {
     owner: 'team',
     columns: { projectId: 'text?', contentType: 'text', width: 'int', height: 'int', bytes: 'bytes' },
+    indexes: [['projectId', 'createdAt']],
   },
   docs: {
     owner: 'team',
@@ -42,13 +46,19 @@ export const rooms: TableDefinitions = {
       decidedAt: 'text?',
       releaseId: 'text?',
       revision: 'int',
+      writer: 'text',
+      writerSince: 'int',
       conflictOfId: 'text?',
       createdBy: 'text',
       updatedAt: 'text',
       updatedBy: 'text',
       body: 'text',
     },
-    indexes: [['projectId', 'updatedAt', 'seq']],
+    indexes: [
+      ['projectId', 'updatedAt', 'seq'],
+      ['conflictOfId', 'updatedAt', 'seq'],
+      ['releaseId', 'seq'],
+    ],
   },
   bugs: {
     owner: 'team',
@@ -64,6 +74,7 @@ export const rooms: TableDefinitions = {
       releaseId: 'text?',
     },
     indexes: [
+      ['projectId', 'seq'],
       ['projectId', 'status', 'seq'],
       ['releaseId', 'seq'],
     ],
@@ -79,6 +90,7 @@ export const rooms: TableDefinitions = {
       projectId: 'text',
       testCaseId: 'text',
       runnerId: 'text',
+      title: 'text',
       steps: 'json',
       results: 'json',
       finishedAt: 'text?',

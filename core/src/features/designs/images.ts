@@ -1,0 +1,38 @@
+import type { TeamScope } from '../../api/context';
+import { conflict, notFound } from '../../api/errors';
+import { DAY_MS, shiftInstant } from '../../rules/dates';
+import { IMAGE_PATH } from '../../rules/designs';
+import { limits } from '../../rules/limits';
+import type { DesignItem, Picture, UploadedImage } from '../../schemas/designs';
+
+const imageId = (imageUrl: string): string => imageUrl.slice(IMAGE_PATH.length);
+
+export async function storeImage({ store, stamp, now }: TeamScope, picture: Picture): Promise<UploadedImage> {
+  // An upload that no design took stays for as long as a repeat of it can be answered with its address.
+  const abandonedBefore = shiftInstant(now, -limits.receiptDays * DAY_MS);
+  await store.images.remove({ projectId: null, createdAt: { lt: abandonedBefore } });
+  const { id, width, height } = await store.images.insert({
+    ...stamp(),
+    ...picture,
+    createdAt: now,
+    projectId: null,
+  });
+  return { imageUrl: `${IMAGE_PATH}${id}`, width, height };
+}
+
+/** Gives an upload to one design, and answers its size. */
+export async function claimImage(
+  { store }: TeamScope,
+  { imageUrl, projectId }: Pick<DesignItem, 'imageUrl' | 'projectId'>,
+): Promise<Pick<DesignItem, 'imageWidth' | 'imageHeight'>> {
+  const where = { id: imageId(imageUrl) };
+  const [image] = await store.images.pick(['projectId', 'width', 'height'], { where });
+  if (!image) throw notFound('imageUrl');
+  if (image.projectId) throw conflict('image_in_use', 'Another design already uses this image', 'imageUrl');
+  await store.images.updateWhere(where, { projectId });
+  return { imageWidth: image.width, imageHeight: image.height };
+}
+
+export async function removeImage({ store }: TeamScope, imageUrl: string): Promise<void> {
+  await store.images.remove({ id: imageId(imageUrl) });
+}
