@@ -4,7 +4,7 @@ export const reviews: TableDefinitions = {
   importedTasks: {
     owner: 'team',
     columns: { projectId: 'text', sourceKey: 'text' },
-    indexes: [['projectId']],
+    indexes: [['projectId', 'sourceKey']],
   },
   changeRequests: {
     owner: 'team',
@@ -53,6 +53,7 @@ export const reviews: TableDefinitions = {
       handedAt: 'text?',
       reviewNote: 'text?',
       reviewedAt: 'text?',
+      supersededById: 'text?',
       deletedAt: 'text?',
     },
     indexes: [
@@ -64,6 +65,6 @@ export const reviews: TableDefinitions = {
   activity: {
     owner: 'team',
     columns: { projectId: 'text', type: 'text', refId: 'text', actorId: 'text', summary: 'text' },
-    indexes: [['seq']],
+    indexes: [['seq'], ['refId']],
   },
 };

@@ -1,0 +1,49 @@
+import { stringify } from 'csv-stringify/browser/esm/sync';
+import type { TeamScope } from '../../api/context';
+import { taskKey } from '../../rules/tasks';
+import type { CsvFile, ExportList } from '../../schemas/imports';
+import type { Sprint } from '../../schemas/sprints';
+
+const STATUS_LABELS = { todo: 'To do', doing: 'Doing', done: 'Done' };
+
+export async function exportCsv({ store }: TeamScope, sprint: Sprint, list: ExportList): Promise<CsvFile> {
+  const project = await store.projects.require(sprint.projectId);
+  const members = await store.members.pick(['id', 'displayName']);
+  const names = new Map<string | null, string>(members.map(({ id, displayName }) => [id, displayName]));
+  const where = { sprintId: sprint.id };
+
+  const taskRows = async (): Promise<unknown[][]> => [
+    ['Key', 'Title', 'Points', 'Status', 'Assignee', 'Done on', 'Blocked by'],
+    ...(await store.tasks.list({ where })).map((task) => [
+      taskKey(project.key, task),
+      task.title,
+      task.points,
+      STATUS_LABELS[task.status],
+      names.get(task.assigneeId),
+      task.doneOn,
+      task.blockedReason,
+    ]),
+  ];
+  const spendRows = async (): Promise<unknown[][]> => [
+    ['Date', 'Amount', 'Currency', 'Note', 'Added by'],
+    ...(await store.spend.list({ where, orderBy: [['date', 'asc'], ['seq', 'asc']] })).map((entry) => [
+      entry.date,
+      entry.amount,
+      sprint.currency,
+      entry.note,
+      names.get(entry.createdBy),
+    ]),
+  ];
+
+  const sprintName = sprint.name.replace(/[^\p{L}\p{N}]+/gu, '-');
+  return {
+    fileName: `${project.key}-${sprintName}-${list}.csv`.replace(/-+/g, '-'),
+    // The mark tells Excel that this is UTF-8. Quoting keeps a formula after a semicolon from becoming a cell.
+    csv: stringify(await (list === 'tasks' ? taskRows() : spendRows()), {
+      bom: true,
+      escape_formulas: true,
+      quoted_string: true,
+      record_delimiter: 'windows',
+    }),
+  };
+}

@@ -1,0 +1,64 @@
+// The browser build brings its own Buffer, so the same code runs on Node, in a browser and on Hermes.
+import { CsvError, parse } from 'csv-parse/browser/esm/sync';
+import { invalid } from '../../api/errors';
+import { limits } from '../../rules/limits';
+import { MAX_IMPORT_COLUMNS, TOO_MANY_ROWS } from '../../schemas/imports';
+
+/** A row that has something in it, numbered from 1 as a spreadsheet would. */
+export interface SourceRecord {
+  row: number;
+  cells: string[];
+}
+
+// Spreadsheets pad a file with rows of bare separators, which don't count as rows of work.
+const MAX_RECORDS = limits.importRows * 20;
+
+export const filledCells = ({ cells }: SourceRecord): string[] => cells.filter(Boolean);
+
+function parseInto(records: SourceRecord[], text: string, delimiter: string): void {
+  let seen = 0;
+  parse(text, {
+    delimiter,
+    record_delimiter: ['\r\n', '\n', '\r'],
+    ltrim: true,
+    relax_quotes: true,
+    relax_column_count: true,
+    skip_empty_lines: true,
+    on_record(cells, { empty_lines: emptyLines }) {
+      if ((seen += 1) > MAX_RECORDS) throw invalid('text', TOO_MANY_ROWS);
+      if (cells.length > MAX_IMPORT_COLUMNS) throw invalid('text', `Row ${seen + emptyLines} has more than 2,000 columns`);
+      const record = { row: seen + emptyLines, cells: cells.map((cell) => cell.trim()) };
+      if (record.cells.some(Boolean)) records.push(record);
+      return null;
+    },
+  });
+}
+
+/** The records up to the end of the text, or up to the place where it stops being CSV. */
+export function readRecords(text: string, delimiter: string): { records: SourceRecord[]; isComplete: boolean } {
+  const records: SourceRecord[] = [];
+  try {
+    parseInto(records, text, delimiter);
+    return { records, isComplete: true };
+  } catch (error) {
+    if (error instanceof CsvError) return { records, isComplete: false };
+    throw error;
+  }
+}
+
+const LIST_MARK = /^(?:[-*+•–◦▪]|\d{1,4}[.)])\s+/;
+const CHECKBOX = /^\[([ xX]?)\]\s*/;
+const TRAILING_POINTS = /[\s,;:–-]{1,4}[([]?(\d{1,4}(?:[.,]\d{1,2})?) ?(?:pts?|points?|sp)[)\]]?$/i;
+
+/** Each line of a list as title, points and status: `- [x] Ship it (3 pts)` is `Ship it`, `3`, `done`. */
+export function readLines(text: string): SourceRecord[] {
+  const lines = text.split(/\r\n|\n|\r/, MAX_RECORDS + 1);
+  if (lines.length > MAX_RECORDS) throw invalid('text', TOO_MANY_ROWS);
+  return lines.flatMap((line, index) => {
+    const item = line.trim().replace(LIST_MARK, '');
+    const isTicked = Boolean(CHECKBOX.exec(item)?.[1]?.trim());
+    const title = item.replace(CHECKBOX, '').replace(TRAILING_POINTS, '');
+    const cells = [title, TRAILING_POINTS.exec(item)?.[1] ?? '', isTicked ? 'done' : ''];
+    return /[^\s\-=_*,;|]/.test(item) ? [{ row: index + 1, cells }] : [];
+  });
+}
