@@ -23,21 +23,36 @@ export function shortened(text: string, max: number): string {
 export const quoted = (cell: string): string => `“${shortened(cell, 40)}”`;
 
 export function readTitle(cell: string): Reading<string> {
-  const title = cell.replace(FORMULA_GUARD, '').replace(/[\u200B\uFEFF]/g, '').replace(/\s+/g, ' ').trim().normalize('NFC');
+  const title = cell
+    .replace(FORMULA_GUARD, '')
+    .replace(/[\u200B\uFEFF]/g, '')
+    .replace(/\s+/g, ' ')
+    .trim()
+    .normalize('NFC');
   const value = shortened(title, limits.title);
   return value === title ? { value } : { value, flag: `The title is cut to ${limits.title} characters` };
 }
 
 export function readPoints(cell: string): Reading<number> {
-  const text = cell.replace(/^'/, '').replace(/(?:pts?|points?|sp)$/i, '').trim();
+  const text = cell
+    .normalize('NFKC')
+    .replace(/^'/, '')
+    .replace(/(?:pts?|points?|sp)$/i, '')
+    .trim();
   if (/^[-–—]?$/.test(text)) return { value: 0 };
-  if (!isNumeric(text)) return { value: 0, flag: `${quoted(cell)} isn’t a number of points, so it has no estimate` };
+  if (!isNumeric(text))
+    return { value: 0, flag: `${quoted(cell)} isn’t a number of points, so it has no estimate` };
   const points = Number(text.replace(',', '.'));
   if (points > limits.taskPoints) {
-    return { value: limits.taskPoints, flag: `${quoted(cell)} is over the limit, so it has ${limits.taskPoints} points` };
+    return {
+      value: limits.taskPoints,
+      flag: `${quoted(cell)} is over the limit, so it has ${limits.taskPoints} points`,
+    };
   }
   const value = Math.ceil(points);
-  return value === points ? { value } : { value, flag: `Points are whole, so ${quoted(cell)} is rounded up to ${value}` };
+  return value === points
+    ? { value }
+    : { value, flag: `Points are whole, so ${quoted(cell)} is rounded up to ${value}` };
 }
 
 const STATUS_NAMES: Record<TaskStatus, string> = {
@@ -58,7 +73,9 @@ const statusByName = new Map(
 export function readStatus(cell: string): Reading<TaskStatus> {
   if (!cell) return { value: 'todo' };
   const value = /^[✓✔✅☑]\uFE0F?$/u.test(cell) ? 'done' : statusByName.get(bareWords(cell));
-  return value ? { value } : { value: 'todo', flag: `The status ${quoted(cell)} isn’t known, so it starts in To do` };
+  return value
+    ? { value }
+    : { value: 'todo', flag: `The status ${quoted(cell)} isn’t known, so it starts in To do` };
 }
 
 export type Assignable = Pick<Member, 'userId' | 'displayName' | 'email'>;
@@ -74,7 +91,12 @@ export function assigneeReader(members: readonly Assignable[]): (cell: string) =
   const fits = new Map<string, Assignable[]>();
   for (const spell of spellings.reverse()) {
     const names = members.map((member) => bareWords(spell(member) ?? ''));
-    for (const name of names) if (name) fits.set(name, members.filter((_, index) => names[index] === name));
+    for (const name of names)
+      if (name)
+        fits.set(
+          name,
+          members.filter((_, index) => names[index] === name),
+        );
   }
 
   return (cell) => {

@@ -13,6 +13,9 @@ export interface SourceRecord {
 // Spreadsheets pad a file with rows of bare separators, which don't count as rows of work.
 const MAX_RECORDS = limits.importRows * 20;
 
+// Blank, or only the rules and code fences that come along when text is copied from a chat or a README.
+const DECORATION = /^(?:[\s\-=_*,;|:]*|```\w*)$/;
+
 export const filledCells = ({ cells }: SourceRecord): string[] => cells.filter(Boolean);
 
 function parseInto(records: SourceRecord[], text: string, delimiter: string): void {
@@ -26,16 +29,20 @@ function parseInto(records: SourceRecord[], text: string, delimiter: string): vo
     skip_empty_lines: true,
     on_record(cells, { empty_lines: emptyLines }) {
       if ((seen += 1) > MAX_RECORDS) throw invalid('text', TOO_MANY_ROWS);
-      if (cells.length > MAX_IMPORT_COLUMNS) throw invalid('text', `Row ${seen + emptyLines} has more than 2,000 columns`);
+      if (cells.length > MAX_IMPORT_COLUMNS)
+        throw invalid('text', `Row ${seen + emptyLines} has more than 2,000 columns`);
       const record = { row: seen + emptyLines, cells: cells.map((cell) => cell.trim()) };
-      if (record.cells.some(Boolean)) records.push(record);
+      if (!record.cells.every((cell) => DECORATION.test(cell))) records.push(record);
       return null;
     },
   });
 }
 
 /** The records up to the end of the text, or up to the place where it stops being CSV. */
-export function readRecords(text: string, delimiter: string): { records: SourceRecord[]; isComplete: boolean } {
+export function readRecords(
+  text: string,
+  delimiter: string,
+): { records: SourceRecord[]; isComplete: boolean } {
   const records: SourceRecord[] = [];
   try {
     parseInto(records, text, delimiter);
@@ -59,6 +66,6 @@ export function readLines(text: string): SourceRecord[] {
     const isTicked = Boolean(CHECKBOX.exec(item)?.[1]?.trim());
     const title = item.replace(CHECKBOX, '').replace(TRAILING_POINTS, '');
     const cells = [title, TRAILING_POINTS.exec(item)?.[1] ?? '', isTicked ? 'done' : ''];
-    return /[^\s\-=_*,;|]/.test(item) ? [{ row: index + 1, cells }] : [];
+    return DECORATION.test(item) ? [] : [{ row: index + 1, cells }];
   });
 }
