@@ -2,6 +2,7 @@ import type { EventPlan, SprintEvent } from '../schemas/events';
 import { shiftInstant, type Instant } from './dates';
 
 export const MINUTE_MS = 60_000;
+export const REMINDER_MINUTES = 10;
 
 type Timed = Pick<SprintEvent, 'startsAt' | 'durationMin'>;
 

@@ -20,10 +20,3 @@ export async function cancelEvent(context: MemberContext, event: SprintEvent): P
   await context.store.events.update(event, eventCancellation(event, context.now));
   await recordEventChange(context, event, { kind: 'event_cancelled', before: event.startsAt });
 }
-
-/** For a sprint that is being deleted. Its events outlive it, so that devices learn to take them out. */
-export async function cancelSprintEvents(context: MemberContext, sprintId: string): Promise<void> {
-  for (const event of await context.store.events.list({ where: { sprintId, cancelledAt: null } })) {
-    await cancelEvent(context, event);
-  }
-}
