@@ -1,4 +1,89 @@
-import type { FastifyInstance } from 'fastify';
+import { createHash } from 'node:crypto';
+import { dispatch } from '@cockpit/core/api/dispatch';
+import { invalid } from '@cockpit/core/api/errors';
+import { route } from '@cockpit/core/api/route';
+import { uploadRoute } from '@cockpit/core/features/designs/images';
+import { requireProject } from '@cockpit/core/features/projects/lookup';
+import { imageTooLarge } from '@cockpit/core/rules/designs';
+import { limits } from '@cockpit/core/rules/limits';
+import { storedImageSchema, type Picture } from '@cockpit/core/schemas/designs';
+import { byId, nothing } from '@cockpit/core/schemas/fields';
+import { fastifyMultipart } from '@fastify/multipart';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { cookieToken } from '../services/credentials';
+import { toPicture } from '../services/images';
+import { requestEnvelope } from './api';
 import type { RouterOptions } from './options';
 
-export async function uploadsRouter(_app: FastifyInstance, _options: RouterOptions): Promise<void> {}
+const UPLOAD = 'POST /uploads';
+
+const IMAGE_HEADERS = {
+  // An image never changes. Varying by credentials keeps it from the next person who signs in on the device.
+  'cache-control': 'private, max-age=31536000, immutable',
+  vary: 'authorization, cookie',
+  'content-security-policy': "default-src 'none'; sandbox",
+  'cross-origin-resource-policy': 'same-origin',
+  'x-content-type-options': 'nosniff',
+};
+
+const senderCheck = route({
+  summary: 'Turns a stranger away before the file is read',
+  access: 'member',
+  readOnly: true,
+  input: nothing,
+  output: null,
+  run: async () => undefined,
+});
+
+const imageRoute = route({
+  summary: 'An image that the team uploaded',
+  access: 'member',
+  input: byId,
+  output: storedImageSchema,
+  async run(context, { id }) {
+    const image = await context.store.images.require(id);
+    if (image.projectId) await requireProject(context, image.projectId);
+    return image;
+  },
+});
+
+async function readUpload(request: FastifyRequest): Promise<Buffer> {
+  const part = await request.file().catch(() => undefined);
+  const bytes = await part?.toBuffer().catch(() => undefined);
+  if (part?.file.truncated) throw imageTooLarge();
+  if (!bytes || part?.fieldname !== 'file') {
+    throw invalid('file', 'Send the image as multipart form data, in a field named file');
+  }
+  return bytes;
+}
+
+export async function uploadsRouter(app: FastifyInstance, { ports, settings }: RouterOptions): Promise<void> {
+  await app.register(fastifyMultipart, {
+    limits: { fileSize: limits.imageBytes, files: 1, fields: 10, fieldSize: limits.note },
+  });
+
+  app.post('/uploads', async (request, reply) => {
+    const envelope = { ...requestEnvelope(settings, request), route: UPLOAD };
+    await dispatch(ports, senderCheck, { ...envelope, input: {} });
+    const bytes = await readUpload(request);
+    const { status, body } = await dispatch(ports, uploadRoute(await toPicture(bytes)), {
+      ...envelope,
+      admit: undefined,
+      input: { digest: createHash('sha256').update(bytes).digest('hex') },
+    });
+    return reply.code(status).header('cache-control', 'no-store').send(body);
+  });
+
+  app.get('/uploads/:id', async (request, reply) => {
+    const envelope = requestEnvelope(settings, request);
+    const { body } = await dispatch(ports, imageRoute, {
+      ...envelope,
+      // An img element sends no header, so here the cookie counts without one.
+      token: envelope.token ?? cookieToken(request.headers),
+      route: 'GET /uploads/:id',
+      input: request.params,
+    });
+    const { contentType, bytes } = body as Picture;
+    return reply.headers(IMAGE_HEADERS).type(contentType).send(bytes);
+  });
+}

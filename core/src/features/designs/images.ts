@@ -1,9 +1,16 @@
+import * as z from 'zod';
 import type { TeamScope } from '../../api/context';
 import { conflict, notFound } from '../../api/errors';
+import { route, type Route } from '../../api/route';
 import { DAY_MS, shiftInstant } from '../../rules/dates';
 import { IMAGE_PATH } from '../../rules/designs';
 import { limits } from '../../rules/limits';
-import type { DesignItem, Picture, UploadedImage } from '../../schemas/designs';
+import {
+  uploadedImageSchema,
+  type DesignItem,
+  type Picture,
+  type UploadedImage,
+} from '../../schemas/designs';
 
 const imageId = (imageUrl: string): string => imageUrl.slice(IMAGE_PATH.length);
 
@@ -18,6 +25,18 @@ export async function storeImage({ store, stamp, now }: TeamScope, picture: Pict
     projectId: null,
   });
   return { imageUrl: `${IMAGE_PATH}${id}`, width, height };
+}
+
+/** `POST /uploads`, once its host has read the file. The file's digest tells a repeat from another request. */
+export function uploadRoute(picture: Picture): Route {
+  return route({
+    summary: 'Store an image for a design',
+    access: 'member',
+    input: z.object({ digest: z.string().optional() }),
+    output: uploadedImageSchema,
+    status: 201,
+    run: (context) => storeImage(context, picture),
+  });
 }
 
 /** Gives an upload to one design, and answers its size. */

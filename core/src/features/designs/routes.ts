@@ -10,6 +10,7 @@ import {
 import { byId, id } from '../../schemas/fields';
 import { pageOf, pageRequest } from '../../schemas/pages';
 import { listPage, NEWEST_FIRST } from '../../store/paging';
+import { forgetMentionsOf } from '../activity/forget';
 import { checkLink, requireInProject, requireProject } from '../projects/lookup';
 import { claimImage, removeImage } from './images';
 import { pinRoutes } from './pinRoutes';
@@ -88,6 +89,7 @@ export const designRoutes = {
       const design = await requireInProject(context, store.designs, input.id);
       await store.pins.remove({ designItemId: design.id });
       await removeImage(context, design.imageUrl);
+      await forgetMentionsOf(context, design);
       await store.designs.remove({ id: design.id });
     },
   }),

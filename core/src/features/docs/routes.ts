@@ -14,6 +14,7 @@ import {
 import { byId, id } from '../../schemas/fields';
 import { pageOf, pageRequest } from '../../schemas/pages';
 import { listPage } from '../../store/paging';
+import { forgetMentionsOf } from '../activity/forget';
 import { checkLink, requireInProject, requireProject } from '../projects/lookup';
 import { saveDoc } from './saveDoc';
 
@@ -100,6 +101,7 @@ export const docRoutes = {
       if (!mayDeleteDoc(member, doc)) throw forbidden('lead_only', 'Only a Lead can delete a doc');
       await store.designs.updateWhere({ projectId: doc.projectId, specDocId: doc.id }, { specDocId: null });
       await store.docs.updateWhere({ conflictOfId: doc.id }, { conflictOfId: null });
+      await forgetMentionsOf(context, doc);
       await store.docs.remove({ id: doc.id });
     },
   }),

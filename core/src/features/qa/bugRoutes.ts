@@ -5,6 +5,7 @@ import { byId, id } from '../../schemas/fields';
 import { pageOf, pageRequest, queryFlag } from '../../schemas/pages';
 import { bugFieldsSchema, bugSchema, newBugRequest, type Bug } from '../../schemas/qa';
 import { listPage, NEWEST_FIRST } from '../../store/paging';
+import { forgetMentionsOf } from '../activity/forget';
 import { recordActivity } from '../activity/record';
 import { checkLink, openProjectIds, requireInProject, requireProject } from '../projects/lookup';
 import { checkMember } from '../teams/membership';
@@ -88,7 +89,7 @@ export const bugRoutes = {
       const { store } = context;
       const bug = await requireInProject(context, store.bugs, input.id);
       await store.focusItems.updateWhere({ refId: bug.id }, { refType: 'free', refId: null });
-      await store.activity.remove({ projectId: bug.projectId, refId: bug.id });
+      await forgetMentionsOf(context, bug);
       await store.bugs.remove({ id: bug.id });
     },
   }),

@@ -1,5 +1,6 @@
 import type { TeamScope } from '../../api/context';
 import type { TestRun } from '../../schemas/qa';
+import { forgetMentionsOf } from '../activity/forget';
 
 const RUNS_AT_A_TIME = 500;
 
@@ -13,7 +14,7 @@ export async function removeRuns(
   const runs = await store.testRuns.pick(['id'], { where, limit: RUNS_AT_A_TIME });
   const ids = { in: runs.map(({ id }) => id) };
   await store.bugs.updateWhere({ projectId, sourceRunId: ids }, { sourceRunId: null });
-  await store.activity.remove({ projectId, refId: ids });
+  for (const { id } of runs) await forgetMentionsOf(scope, { id, projectId });
   await store.testRuns.remove({ id: ids });
   if (runs.length === RUNS_AT_A_TIME) await removeRuns(scope, where);
 }

@@ -3,6 +3,7 @@ import { byId, id } from '../../schemas/fields';
 import { pageOf, pageRequest } from '../../schemas/pages';
 import { testCaseFieldsSchema, testCaseSchema } from '../../schemas/qa';
 import { listPage, NEWEST_FIRST } from '../../store/paging';
+import { forgetMentionsOf } from '../activity/forget';
 import { requireInProject, requireProject } from '../projects/lookup';
 import { removeRuns } from './removeRuns';
 
@@ -61,6 +62,7 @@ export const testCaseRoutes = {
     async run(context, input) {
       const testCase = await requireInProject(context, context.store.testCases, input.id);
       await removeRuns(context, { projectId: testCase.projectId, testCaseId: testCase.id });
+      await forgetMentionsOf(context, testCase);
       await context.store.testCases.remove({ id: testCase.id });
     },
   }),

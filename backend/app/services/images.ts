@@ -1,0 +1,49 @@
+import { ApiError, invalid, tooLarge } from '@cockpit/core/api/errors';
+import { designLimits } from '@cockpit/core/rules/designs';
+import type { Picture } from '@cockpit/core/schemas/designs';
+import { heicToJpeg } from './heic';
+import { imageFormatOf, type ImageFormat } from './imageFormats';
+
+const JPEG_QUALITY = 90;
+
+function tooManyPixels(): ApiError {
+  const megapixels = designLimits.imagePixels / 1_000_000;
+  return tooLarge(`This image is over ${megapixels} megapixels. Choose a smaller size`, 'file');
+}
+
+async function redraw(bytes: Buffer, format: ImageFormat): Promise<Picture> {
+  const { default: sharp } = await import('sharp');
+  sharp.cache(false);
+  try {
+    if (format === 'heic') {
+      const jpeg = await heicToJpeg(bytes, designLimits.imagePixels, JPEG_QUALITY);
+      if (!jpeg) throw tooManyPixels();
+      const { width, height } = await sharp(jpeg).metadata();
+      return { bytes: jpeg, contentType: 'image/jpeg', width, height };
+    }
+    const image = sharp(bytes, { autoOrient: true, failOn: 'error', limitInputPixels: false });
+    const header = await image.metadata();
+    if (header.width * header.height > designLimits.imagePixels) throw tooManyPixels();
+    const encoded = format === 'png' ? image.png() : image.jpeg({ quality: JPEG_QUALITY });
+    const { data, info } = await encoded.toBuffer({ resolveWithObject: true });
+    return { bytes: data, contentType: `image/${format}`, width: info.width, height: info.height };
+  } catch (error) {
+    if (error instanceof ApiError) throw error;
+    throw invalid('file', `This ${format.toUpperCase()} image is damaged, or in a format that can’t be read`);
+  }
+}
+
+let turn: Promise<unknown> = Promise.resolve();
+
+/** An upload as every platform can show it: PNG or JPEG, upright and without metadata. */
+export async function toPicture(bytes: Buffer): Promise<Picture> {
+  const format = imageFormatOf(bytes);
+  if (!format) throw invalid('file', 'This file’s format isn’t supported. Choose a PNG, JPEG or HEIC image');
+  // One at a time, since a large picture takes hundreds of megabytes to decode.
+  const picture = turn.then(() => redraw(bytes, format));
+  turn = picture.then(
+    () => undefined,
+    () => undefined,
+  );
+  return picture;
+}
