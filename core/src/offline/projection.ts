@@ -16,6 +16,8 @@ export interface Viewer {
 export interface Projection<Input = never, Output = unknown> {
   /** A write to any of these makes the answer stale. */
   tables: TableName[];
+  /** The answer before any edit, for a read of a row whose creation is still unsent. */
+  seed?(changes: readonly RowChange[], input: Input, viewer: Viewer): Output | undefined;
   /** Lays edits over an answer. It returns the same object when nothing differs. */
   apply?(answer: Output, changes: readonly RowChange[], input: Input, viewer: Viewer): Output;
 }

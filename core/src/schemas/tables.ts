@@ -7,7 +7,7 @@ import { designCommentSchema, designItemSchema, storedImageSchema } from './desi
 import { docSchema } from './docs';
 import { sprintEventSchema } from './events';
 import { focusItemSchema } from './focus';
-import { historyEntrySchema } from './history';
+import { digestMarkSchema, historyEntrySchema } from './history';
 import { importedTaskSchema } from './imports';
 import { projectSchema } from './projects';
 import { bugSchema, testCaseSchema, testRunSchema } from './qa';
@@ -35,6 +35,7 @@ export const teamTables = {
   events: sprintEventSchema,
   focusItems: focusItemSchema,
   history: historyEntrySchema,
+  digestMarks: digestMarkSchema,
   changeRequests: changeRequestSchema,
   changeRequestComments: changeRequestCommentSchema,
   builds: buildSchema,

@@ -1,0 +1,1 @@
+export { TeamGate as default } from '@/components/shell/TeamGate';

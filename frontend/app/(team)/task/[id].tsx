@@ -1,0 +1,1 @@
+export { TaskSheet as default } from '@/components/tasks/TaskSheet';

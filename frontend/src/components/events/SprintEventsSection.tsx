@@ -1,0 +1,6 @@
+import type { SprintView } from '@cockpit/core/schemas/sprintView';
+import type { ReactElement } from 'react';
+
+export function SprintEventsSection(_props: { view: SprintView }): ReactElement | null {
+  return null;
+}

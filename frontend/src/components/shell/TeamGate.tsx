@@ -1,0 +1,68 @@
+import { Redirect, Stack, useUnstableGlobalHref, type Href } from 'expo-router';
+import { use, useEffect, useMemo, useState, type ReactElement } from 'react';
+import { Loaded, Screen } from '@/components/ui';
+import { useCalendarFollowUp } from '@/hooks/useCalendarFollowUp';
+import { useFocusRollover } from '@/hooks/useFocusRollover';
+import { TeammateContext, useMeRead } from '@/hooks/useMe';
+import { useMembers } from '@/hooks/useMembers';
+import { useNotifications } from '@/hooks/useNotifications';
+import { useProjects } from '@/hooks/useProjects';
+import { useUploadLane } from '@/hooks/useUploadLane';
+import { WorkspaceContext } from '@/hooks/useWorkspace';
+import { links } from '@/lib/links';
+import { useAccount } from '@/store/account';
+
+/** What runs whichever screen is open. Members and projects are read so that every screen has them offline. */
+function BackgroundWork(): null {
+  useMembers();
+  useProjects();
+  useFocusRollover();
+  useCalendarFollowUp();
+  useUploadLane();
+  useNotifications();
+  return null;
+}
+
+function SendTo({ href, thenReturn }: { href: Href; thenReturn: boolean }): ReactElement {
+  const [opened] = useState(useUnstableGlobalHref());
+  useEffect(() => {
+    if (thenReturn) useAccount.setState({ returnTo: opened });
+  }, [opened, thenReturn]);
+  return <Redirect href={href} />;
+}
+
+function SignedIn(): ReactElement {
+  const read = useMeRead();
+  const { user, team, role } = read.data ?? {};
+  const me = useMemo(
+    () => (user && team && role ? { user, team, role, isLead: role === 'lead' } : null),
+    [user, team, role],
+  );
+  if (!me) {
+    return (
+      <Screen>
+        <Loaded read={read}>{() => <SendTo href={links.teamSetup} thenReturn={false} />}</Loaded>
+      </Screen>
+    );
+  }
+  return (
+    <TeammateContext value={me}>
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="(tabs)" />
+        <Stack.Screen name="task/[id]" options={{ presentation: 'transparentModal', animation: 'none' }} />
+      </Stack>
+      <BackgroundWork />
+    </TeammateContext>
+  );
+}
+
+/** Lets in a signed-in member of a team, and sends anyone else to the step that they lack. */
+export function TeamGate(): ReactElement {
+  const workspace = use(WorkspaceContext);
+  const [cameSignedOut] = useState(!workspace);
+  return workspace ? (
+    <SignedIn key={workspace.userId} />
+  ) : (
+    <SendTo href={links.signIn} thenReturn={cameSignedOut} />
+  );
+}

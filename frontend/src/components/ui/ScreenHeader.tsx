@@ -1,0 +1,68 @@
+import type { Href } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { goBack } from '@/lib/links';
+import { colors, radius, space } from '@/theme';
+import { IconButton, type IconButtonProps } from './Button';
+import { Gradient } from './Gradient';
+import { Column, Row } from './Layout';
+import { Text } from './Text';
+
+export interface ScreenHeaderProps {
+  title: string;
+  subtitle?: string;
+  /** Gives a pushed screen its back button, and says where that leads when nothing is behind it. */
+  parent?: Href;
+  actions?: (IconButtonProps | false | null | undefined)[];
+  /** Below the title, inside the card. */
+  children?: ReactNode;
+}
+
+export function ScreenHeader({
+  title,
+  subtitle,
+  parent,
+  actions = [],
+  children,
+}: ScreenHeaderProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Gradient name="header" style={[styles.card, !parent && styles.roomy]}>
+      <Row gap="md">
+        {parent && (
+          <IconButton
+            icon="arrow-back"
+            look="onHeader"
+            label={t('common.back')}
+            onPress={() => goBack(parent)}
+          />
+        )}
+        <Column gap="none" fill>
+          <Text variant={parent ? 'heading' : 'display'} level={1} numberOfLines={2}>
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text color="white" numberOfLines={2}>
+              {subtitle}
+            </Text>
+          ) : null}
+        </Column>
+        <Row>
+          {actions.map((action) => action && <IconButton key={action.label} look="onHeader" {...action} />)}
+        </Row>
+      </Row>
+      {children}
+    </Gradient>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    padding: space.md,
+    gap: space.md,
+    borderRadius: radius.header,
+    backgroundColor: colors.violetStrong,
+  },
+  roomy: { paddingHorizontal: space.lg },
+});

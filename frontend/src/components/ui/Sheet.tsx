@@ -1,0 +1,81 @@
+import { NavigationContext } from '@react-navigation/native';
+import { use, useCallback, useSyncExternalStore, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, StyleSheet, View } from 'react-native';
+import { confirmDiscard } from '@/lib/confirmations';
+import { colors } from '@/theme';
+import { IconButton } from './Button';
+import { Column, Row } from './Layout';
+import { SheetFrame } from './SheetFrame';
+import { Snackbar } from './Snackbar';
+import { Text } from './Text';
+
+export interface SheetProps {
+  title: string;
+  subtitle?: string;
+  /** Closing then asks first. */
+  hasUnsavedText?: boolean;
+  onClose(): void;
+  children: ReactNode;
+}
+
+/** A modal would otherwise stay on top of a screen that was opened from it. */
+function useIsScreenInFront(): boolean {
+  const navigation = use(NavigationContext);
+  const subscribe = useCallback(
+    (notify: () => void) => {
+      const stops = [navigation?.addListener('focus', notify), navigation?.addListener('blur', notify)];
+      return () => stops.forEach((stop) => stop?.());
+    },
+    [navigation],
+  );
+  return useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true);
+}
+
+/** It is open for as long as it is rendered. Android's back button and the Escape key close it. */
+export function Sheet({
+  title,
+  subtitle,
+  hasUnsavedText = false,
+  onClose,
+  children,
+}: SheetProps): ReactElement {
+  const { t } = useTranslation();
+  const close = async (): Promise<void> => {
+    if (!hasUnsavedText || (await confirmDiscard())) onClose();
+  };
+  const heading = (
+    <Row>
+      <Column gap="none" fill>
+        <Text variant="heading" level={2} numberOfLines={4}>
+          {title}
+        </Text>
+        {subtitle ? <Text variant="meta">{subtitle}</Text> : null}
+      </Column>
+      <IconButton icon="close" color="muted" label={t('common.close')} onPress={close} />
+    </Row>
+  );
+  const backdrop = (
+    <View style={styles.scrim} onStartShouldSetResponder={() => true} onResponderRelease={close} />
+  );
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      visible={useIsScreenInFront()}
+      aria-label={title}
+      onRequestClose={close}
+    >
+      <SheetFrame heading={heading} backdrop={backdrop} canSwipeAway={!hasUnsavedText} onClose={onClose}>
+        {children}
+      </SheetFrame>
+      <Snackbar inSheet />
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { ...StyleSheet.absoluteFillObject, backgroundColor: colors.scrim },
+});

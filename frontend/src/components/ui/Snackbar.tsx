@@ -1,0 +1,87 @@
+import { useEffect, useId, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { showSnack, useSnackbar } from '@/store/snackbar';
+import { colors, radius, sizes, space } from '@/theme';
+import { Button, IconButton } from './Button';
+import { Row } from './Layout';
+import { Text } from './Text';
+
+const SHOWN_MS = { plain: 3_000, withAction: 8_000 };
+const ABOVE_TAB_BAR = 76;
+
+/** One is at the app's root and one in each sheet. The one mounted last shows the message. */
+export function Snackbar({ inSheet }: { inSheet?: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const id = useId();
+  const insets = useSafeAreaInsets();
+  const snack = useSnackbar(({ snack: current, sheets }) => ((sheets.at(-1) ?? id) === id ? current : null));
+
+  useEffect(() => {
+    if (!inSheet) return;
+    useSnackbar.setState(({ sheets }) => ({ sheets: [...sheets, id] }));
+    return () => useSnackbar.setState(({ sheets }) => ({ sheets: sheets.filter((other) => other !== id) }));
+  }, [id, inSheet]);
+
+  useEffect(() => {
+    if (!snack) return;
+    AccessibilityInfo.announceForAccessibility(snack.message);
+    const timer = setTimeout(
+      () => showSnack(null),
+      SHOWN_MS[snack.action || snack.isProblem ? 'withAction' : 'plain'],
+    );
+    return () => clearTimeout(timer);
+  }, [snack]);
+
+  const place = inSheet ? { top: insets.top + space.md } : { bottom: insets.bottom + ABOVE_TAB_BAR };
+  return (
+    <View role="status" style={[styles.host, place]}>
+      {snack && (
+        <Row gap="xs" style={[styles.bar, snack.isProblem && styles.problem]}>
+          <Text color="white" numberOfLines={4} style={styles.message}>
+            {snack.message}
+          </Text>
+          {snack.action && (
+            <Button
+              look="quiet"
+              title={snack.action.label}
+              onPress={() => {
+                showSnack(null);
+                snack.action?.onPress();
+              }}
+            />
+          )}
+          <IconButton
+            icon="close"
+            color="muted"
+            label={t('common.dismiss')}
+            onPress={() => showSnack(null)}
+          />
+        </Row>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  host: {
+    position: 'absolute',
+    left: space.lg,
+    right: space.lg,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  bar: {
+    width: '100%',
+    maxWidth: sizes.sheet,
+    paddingLeft: space.lg,
+    paddingVertical: space.xs,
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.borderStrong,
+    backgroundColor: colors.raised,
+  },
+  problem: { borderColor: colors.danger },
+  message: { flex: 1 },
+});

@@ -1,0 +1,13 @@
+import { limits } from '@cockpit/core/rules/limits';
+import type { Page } from '@cockpit/core/schemas/pages';
+import type { ProjectSummary } from '@cockpit/core/schemas/projects';
+import { useRead, type Read } from './useRead';
+
+/** One page holds every project that a team can have. */
+export function useProjects(): Read<Page<ProjectSummary>> {
+  return useRead('GET /projects', { limit: limits.teamProjects });
+}
+
+export function useProject(projectId: string | undefined): ProjectSummary | undefined {
+  return useProjects().data?.items.find(({ id }) => id === projectId);
+}

@@ -1,0 +1,13 @@
+/** Every key that the app stores on a device. A key's version rises when what it holds changes shape. */
+export const storageKeys = {
+  account: 'cockpit.account.v1',
+  token: 'cockpit.token.v1',
+  cache: 'cache.v1.',
+  edits: 'edit.v1.',
+  preferences: 'preferences.v1',
+} as const;
+
+/** Cache, queue and preferences belong to one user on one server. */
+export function accountPrefix({ serverUrl, userId }: { serverUrl: string; userId: string }): string {
+  return `cockpit|${serverUrl}|${userId}|`;
+}
