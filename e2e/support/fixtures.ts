@@ -1,3 +1,4 @@
+import { createRequire } from 'node:module';
 import { fileURLToPath } from 'node:url';
 import { SAMPLE_PASSWORD, samplePeople, type PersonName } from '@cockpit/core/stand-in/sample/cast';
 import { buildSampleTeam } from '@cockpit/core/stand-in/sample/team';
@@ -9,7 +10,9 @@ import {
   type Page,
 } from '@playwright/test';
 import { openServer, type Person, type TestServer } from '../../backend/test/support/server';
-import { storageKeys } from '../../frontend/src/lib/storageKeys';
+
+// The app's folder is CommonJS to Node.
+const { storageKeys } = createRequire(import.meta.url)('../../frontend/src/lib/storageKeys');
 
 export const PHONE = { width: 390, height: 844 };
 export const DESKTOP = { width: 1280, height: 800 };

@@ -70,7 +70,9 @@ export function Composer(props: ComposerProps): ReactElement {
           blurOnSubmit={false}
           enterKeyHint={multiline ? 'enter' : 'send'}
           multiline={multiline}
-          rows={multiline ? Math.min(text.split('\n').length + Math.floor(text.length / 32), 5) : undefined}
+          numberOfLines={
+            multiline ? Math.min(text.split('\n').length + Math.floor(text.length / 32), 5) : undefined
+          }
           isInvalid={isWrong}
           style={styles.input}
         />

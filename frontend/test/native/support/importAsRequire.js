@@ -1,0 +1,10 @@
+/** A Babel plugin for Jest, which runs CommonJS and so has no `import()`. */
+module.exports = ({ template }) => ({
+  visitor: {
+    Import({ parentPath: call }) {
+      call.replaceWith(
+        template.expression.ast`Promise.resolve().then(() => require(${call.node.arguments[0]}))`,
+      );
+    },
+  },
+});
