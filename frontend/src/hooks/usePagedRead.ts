@@ -29,7 +29,7 @@ function joined(earlier: AnyPage, later: AnyPage): AnyPage {
 export function usePagedRead<Key extends PagedKey>(
   route: Key,
   input: InputOf<Key> | null,
-): PagedRead<OutputOf<Key> & Page<unknown>> {
+): PagedRead<Extract<OutputOf<Key>, Page<unknown>>> {
   const { api, queryClient } = useWorkspace();
   const queryKey = [route, input];
   const cached = (): AnyPage | undefined => queryClient.getQueryData(queryKey);
@@ -53,7 +53,7 @@ export function usePagedRead<Key extends PagedKey>(
   // A list under a parent that the server doesn't have yet is known to be empty.
   const isUnderUnsentRow = useUnsent((edits) => edits.some((edit) => needs(input ?? {}, edit)));
   const options = { fetch: fetchLoaded, fallback: isUnderUnsentRow ? EMPTY : undefined };
-  const read = useRead(route, input, options as never) as Read<OutputOf<Key> & AnyPage>;
+  const read = useRead(route, input, options as never) as Read<Extract<OutputOf<Key>, Page<unknown>>>;
   const more = useMutation({
     async mutationFn(cursor: string) {
       const page = await fetchPage({ cursor });

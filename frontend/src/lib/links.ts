@@ -1,4 +1,3 @@
-import type { ActivityType } from '@cockpit/core/schemas/activity';
 import type { ItemType } from '@cockpit/core/schemas/fields';
 import { router, type Href } from 'expo-router';
 
@@ -42,13 +41,7 @@ export function itemLink(type: ItemType, id: string, sprintId?: string | null): 
   return type === 'event' ? links.agenda : `/${itemPaths[type]}/${id}`;
 }
 
-export const activityItemTypes: Record<ActivityType, ItemType> = {
-  cr_new: 'change_request',
-  cr_decided: 'change_request',
-  build_result: 'build',
-  qa_bug: 'bug',
-  qa_run_failed: 'test_run',
-};
+export { activityItemTypes } from '@cockpit/core/rules/notifications';
 
 export function openItem(type: ItemType, id: string, sprintId?: string | null): void {
   router.push(itemLink(type, id, sprintId));

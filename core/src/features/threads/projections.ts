@@ -1,4 +1,18 @@
 import type { ProjectionsFor } from '../../offline/projection';
+import { applyToPage, newestFirst } from '../../offline/rowChanges';
 import type { threadRoutes } from './routes';
 
-export const threadProjections: ProjectionsFor<typeof threadRoutes> = {};
+export const threadProjections: ProjectionsFor<typeof threadRoutes> = {
+  'GET /threads': { tables: ['projects', 'messages'] },
+  'GET /messages': {
+    tables: ['projects', 'messages'],
+    apply: (page, changes, { projectId }) =>
+      applyToPage(page, changes, 'messages', {
+        belongs: (message) => message.projectId === projectId,
+        compare: newestFirst,
+      }),
+  },
+  'GET /link-targets': {
+    tables: ['tasks', 'bugs', 'changeRequests', 'builds', 'releases', 'docs', 'designs', 'testCases'],
+  },
+};

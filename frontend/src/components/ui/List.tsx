@@ -1,6 +1,6 @@
 import type { Page } from '@cockpit/core/schemas/pages';
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -11,6 +11,7 @@ import { Column } from './Layout';
 import { Loaded } from './Loaded';
 
 export interface ListProps<Item> extends Omit<FlashListProps<Item>, 'data' | 'renderItem' | 'children'> {
+  ref?: Ref<FlashListRef<Item>>;
   items: readonly Item[];
   renderRow(item: Item, index: number): ReactElement;
   /** Scrolls with the rows. Pass an element, never a component, or its inputs lose focus. */

@@ -1,5 +1,6 @@
 export { Avatar } from './Avatar';
 export { Badge, type BadgeProps } from './Badge';
+export { Bubble } from './Bubble';
 export { Button, IconButton } from './Button';
 export { Card } from './Card';
 export { Chip, Chips, Segments, type Option } from './Choices';
