@@ -1,9 +1,10 @@
 import { join } from 'node:path';
 import { build } from 'esbuild';
+import manifest from '../package.json';
 import { buildIfStale, projectRoot } from './staleness';
 
 export function buildServer(): Promise<void> {
-  const inputs = ['backend/app', 'core/src', 'package-lock.json', 'scripts/buildServer.ts'];
+  const inputs = ['backend/app', 'core/src', 'package.json', 'package-lock.json', 'scripts/buildServer.ts'];
   return buildIfStale({ output: 'dist/server', inputs }, (outdir) => {
     console.log('Building the server…');
     return build({
@@ -14,7 +15,8 @@ export function buildServer(): Promise<void> {
       platform: 'node',
       target: 'node20',
       format: 'esm',
-      external: ['better-sqlite3', '@node-rs/argon2', 'sharp', 'heic-decode', 'pg'],
+      // What the published package installs beside the bundle: native code, and what loads it.
+      external: Object.keys(manifest.dependencies),
       banner: {
         js: "import { createRequire as bundleRequire } from 'node:module'; const require = bundleRequire(import.meta.url);",
       },

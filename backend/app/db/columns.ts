@@ -35,12 +35,6 @@ export function encodeValue({ json }: Columns, column: string, value: unknown): 
   return value !== null && json.has(column) ? JSON.stringify(value) : value;
 }
 
-export function encodeRow(columns: Columns, row: StoredRow): StoredRow {
-  return Object.fromEntries(
-    Object.entries(row).map(([column, value]) => [column, encodeValue(columns, column, value)]),
-  );
-}
-
 /** Changes the row in place. */
 export function decodeRow({ flags, json }: Columns, row: StoredRow): StoredRow {
   for (const column of flags) if (typeof row[column] === 'number') row[column] = row[column] === 1;

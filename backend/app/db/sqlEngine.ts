@@ -1,38 +1,41 @@
-import { DuplicateRowError, type Engine } from '@cockpit/core/store/engine';
-import { sql, type Kysely } from 'kysely';
-import { columnsOf, decodeRow, encodeRow } from './columns';
-import { afterClause, whereClause, type Schema } from './conditions';
+import type { Engine, StoredRow } from '@cockpit/core/store/engine';
+import type { Kysely, QueryResult } from 'kysely';
+import { columnsOf, decodeRow, encodeValue } from './columns';
+import { slotFor, termsOf, type Schema } from './conditions';
+import { rethrowAsStoreError } from './errors';
+import { createCompiler, type Compiler, type Statement } from './statements';
 
-// Keeps one statement under both engines' limit on parameters.
-const ROWS_PER_INSERT = 500;
-const DUPLICATE_CODES = ['SQLITE_CONSTRAINT_UNIQUE', 'SQLITE_CONSTRAINT_PRIMARYKEY', '23505'];
+const ROWS_PER_INSERT = 50;
 
-export function createSqlEngine(db: Kysely<Schema>): Engine {
+export function createSqlEngine(db: Kysely<Schema>, compile: Compiler = createCompiler(db)): Engine {
+  const run = (statement: Statement, values: unknown[]): Promise<QueryResult<StoredRow>> =>
+    db.executeQuery(compile(statement, values)).catch(rethrowAsStoreError);
+
   const engine: Engine = {
     async select(table, { where, columns: picked, orderBy = [], after, limit }) {
       const columns = columnsOf[table];
-      let query = db
-        .selectFrom(table as string)
-        .select(picked ?? columns.names)
-        .where(whereClause(columns, where));
-      if (after) query = query.where(afterClause(orderBy, after));
-      for (const [column, direction] of orderBy) query = query.orderBy(column, direction);
-      if (limit !== undefined) query = query.limit(limit);
-      return (await query.execute()).map((row) => decodeRow(columns, row));
+      const values: unknown[] = [];
+      const { rows } = await run(
+        {
+          kind: 'select',
+          table,
+          terms: termsOf(columns, where, values),
+          columns: picked ?? columns.names,
+          orderBy,
+          after: after?.map((value) => slotFor(values, value)),
+          limit,
+        },
+        values,
+      );
+      return rows.map((row) => decodeRow(columns, row));
     },
 
     async aggregate(table, { where, groupBy, sumOf }) {
       const columns = columnsOf[table];
-      const query = db
-        .selectFrom(table as string)
-        .select([
-          (groupBy ? sql.ref(groupBy) : sql`null`).as('group'),
-          sql`count(*)`.as('count'),
-          (sumOf ? sql`sum(${sql.ref(sumOf)})` : sql`0`).as('sum'),
-        ])
-        .where(whereClause(columns, where));
-      const totals = await (groupBy ? query.groupBy(groupBy) : query).execute();
-      return totals.map(({ group, count, sum }) => ({
+      const values: unknown[] = [];
+      const terms = termsOf(columns, where, values);
+      const { rows } = await run({ kind: 'aggregate', table, terms, groupBy, sumOf }, values);
+      return rows.map(({ group, count, sum }) => ({
         group: groupBy && decodeRow(columns, { [groupBy]: group })[groupBy],
         count: Number(count),
         sum: Number(sum),
@@ -40,49 +43,51 @@ export function createSqlEngine(db: Kysely<Schema>): Engine {
     },
 
     async insert(table, rows) {
-      try {
-        for (let start = 0; start < rows.length; start += ROWS_PER_INSERT) {
-          const batch = rows
-            .slice(start, start + ROWS_PER_INSERT)
-            .map((row) => encodeRow(columnsOf[table], row));
-          await db.insertInto(table).values(batch).execute();
-        }
-      } catch (error) {
-        throw DUPLICATE_CODES.includes((error as { code: string }).code) ? new DuplicateRowError() : error;
+      const columns = columnsOf[table];
+      const names = [...new Set([...columns.names, ...Object.keys(rows[0] ?? {})])];
+      for (let start = 0; start < rows.length; start += ROWS_PER_INSERT) {
+        const batch = rows.slice(start, start + ROWS_PER_INSERT);
+        const values = batch.flatMap((row) =>
+          names.map((name) => encodeValue(columns, name, row[name] ?? null)),
+        );
+        await run({ kind: 'insert', table, columns: names, rowCount: batch.length }, values);
       }
     },
 
-    async update(table, where, fields) {
+    async update(table, where, changes) {
       const columns = columnsOf[table];
-      const result = await db
-        .updateTable(table as string)
-        .set(encodeRow(columns, fields))
-        .where(whereClause(columns, where))
-        .executeTakeFirstOrThrow();
-      return Number(result.numUpdatedRows);
+      const values: unknown[] = [];
+      const fields = Object.fromEntries(
+        Object.entries(changes).map(([name, value]) => [
+          name,
+          slotFor(values, encodeValue(columns, name, value)),
+        ]),
+      );
+      const terms = termsOf(columns, where, values);
+      return Number((await run({ kind: 'update', table, terms, fields }, values)).numAffectedRows);
     },
 
     async remove(table, where) {
-      const result = await db
-        .deleteFrom(table as string)
-        .where(whereClause(columnsOf[table], where))
-        .executeTakeFirstOrThrow();
-      return Number(result.numDeletedRows);
+      const values: unknown[] = [];
+      const terms = termsOf(columnsOf[table], where, values);
+      return Number((await run({ kind: 'remove', table, terms }, values)).numAffectedRows);
     },
 
     async increment(table, where, column) {
       const columns = columnsOf[table];
-      const row = await db
-        .updateTable(table as string)
-        .set({ [column]: sql`${sql.ref(column)} + 1` })
-        .where(whereClause(columns, where))
-        .returning(columns.names)
-        .executeTakeFirst();
-      return row ? decodeRow(columns, row) : null;
+      const values: unknown[] = [];
+      const terms = termsOf(columns, where, values);
+      const { rows } = await run({ kind: 'increment', table, terms, column, columns: columns.names }, values);
+      return rows[0] ? decodeRow(columns, rows[0]) : null;
     },
 
     transaction: (work) =>
-      db.isTransaction ? work(engine) : db.transaction().execute((inner) => work(createSqlEngine(inner))),
+      db.isTransaction
+        ? work(engine)
+        : db
+            .transaction()
+            .execute((inner) => work(createSqlEngine(inner, compile)))
+            .catch(rethrowAsStoreError),
   };
   return engine;
 }

@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import Sqlite from 'better-sqlite3';
 import {
   CompiledQuery,
@@ -6,15 +7,32 @@ import {
   SqliteDialect,
   SqliteDriver,
   type DatabaseConnection,
+  type SqliteDatabase,
+  type TransactionSettings,
 } from 'kysely';
+import { SetupError } from '../setupError';
 import type { Schema } from './conditions';
+import { databaseOutage } from './errors';
 
 const STATEMENTS_KEPT = 500;
 
 class ImmediateDriver extends SqliteDriver {
-  // A deferred transaction that later needs the write lock fails at once, without waiting for it.
-  override async beginTransaction(connection: DatabaseConnection): Promise<void> {
-    await connection.executeQuery(CompiledQuery.raw('begin immediate'));
+  constructor(
+    database: SqliteDatabase,
+    private readonly isInPlace: () => boolean,
+  ) {
+    super({ database });
+  }
+
+  override async beginTransaction(
+    connection: DatabaseConnection,
+    settings?: TransactionSettings,
+  ): Promise<void> {
+    // SQLite would go on accepting writes into a deleted file, and they would vanish with the process.
+    if (!this.isInPlace()) throw databaseOutage(new SetupError('The database file is gone'));
+    // A deferred transaction that later needs the write lock fails at once, without waiting for it.
+    const begin = settings?.accessMode === 'read only' ? 'begin' : 'begin immediate';
+    await connection.executeQuery(CompiledQuery.raw(begin));
   }
 }
 
@@ -42,7 +60,7 @@ export function openSqlite(file: string): Kysely<Schema> {
   };
 
   const dialect = new SqliteDialect({ database });
-  dialect.createDriver = () => new ImmediateDriver({ database });
+  dialect.createDriver = () => new ImmediateDriver(database, () => connection.memory || existsSync(file));
   dialect.createAdapter = () => new TransactionalAdapter();
   return new Kysely({ dialect });
 }

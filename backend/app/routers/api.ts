@@ -20,6 +20,7 @@ export function requestEnvelope(
     clientAddress: request.ip,
     idempotencyKey: headers[apiHeaders.idempotencyKey] as string | undefined,
     editAgeMs: Number(headers[apiHeaders.editAge] ?? 0),
+    admit: (caller) => request.server.countRequest(caller, request.ip),
   };
 }
 
@@ -49,9 +50,15 @@ function keepTokenInCookie(
 }
 
 export async function apiRouter(app: FastifyInstance, { ports, settings }: RouterOptions): Promise<void> {
-  app.get('/health', async (request, reply) => {
+  // Many clients send this content type with every request, also with no body.
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, text, done) =>
+    text ? parseJson(request, text, done) : done(null, {}),
+  );
+
+  app.get('/health', async (_request, reply) => {
     await globalStore(ports.engine).teams.get('');
-    return reply.send({ status: 'ok' });
+    return reply.header('cache-control', 'no-store').send({ status: 'ok' });
   });
 
   for (const [key, route] of routeTable) {

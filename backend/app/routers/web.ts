@@ -20,7 +20,7 @@ export async function serveWebBuild(app: FastifyInstance, folder: string | undef
     });
   }
   app.setNotFoundHandler((request, reply) => {
-    const isPage = request.method === 'GET' && !/^\/(api|_expo|assets)\//.test(request.url);
+    const isPage = ['GET', 'HEAD'].includes(request.method) && !/^\/(api|_expo|assets)\//.test(request.url);
     if (!folder || !isPage) throw notFound();
     return reply.sendFile('index.html');
   });

@@ -1,3 +1,4 @@
+import type * as z from 'zod';
 import type { Ports } from '../ports';
 import { DAY_MS, shiftInstant, type Instant } from '../rules/dates';
 import { limits } from '../rules/limits';
@@ -23,8 +24,9 @@ export interface ApiRequest extends Credentials {
 
 const noTeam = (): ApiError => forbidden('no_team', 'Create or join a team first');
 
-function parseInput(route: Route, input: unknown): unknown {
-  const parsed = route.input.safeParse(input);
+/** Throws a 422 that names the first field at fault. */
+export function parseInput<Parsed>(schema: z.ZodType<Parsed>, input: unknown): Parsed {
+  const parsed = schema.safeParse(input);
   if (parsed.success) return parsed.data;
   const [issue] = parsed.error.issues;
   const field = issue?.path.join('.');
@@ -64,7 +66,7 @@ async function run(ports: Ports, route: Route, request: ApiRequest): Promise<Ans
   const caller = await authenticate(ports, request);
   await request.admit?.(caller);
   const context = { ports, global, now, clientAddress: request.clientAddress, caller };
-  if (route.access === 'public') return answerWith(route, context, parseInput(route, request.input));
+  if (route.access === 'public') return answerWith(route, context, parseInput(route.input, request.input));
   if (!caller) throw notSignedIn();
 
   const isWrite = !request.route.startsWith('GET ') && !route.readOnly;
@@ -72,7 +74,7 @@ async function run(ports: Ports, route: Route, request: ApiRequest): Promise<Ans
   const userId = caller.user.id;
   const keyed = { key: isRecorded ? request.idempotencyKey : undefined, userId, route: request.route, now };
   if (route.access === 'user') {
-    const input = parseInput(route, request.input);
+    const input = parseInput(route.input, request.input);
     return onceForKey(global, ports.secrets, { ...keyed, teamId: null, input }, () =>
       answerWith(route, { ...context, ...caller }, input),
     );
@@ -82,7 +84,7 @@ async function run(ports: Ports, route: Route, request: ApiRequest): Promise<Ans
   if (!teamId) throw noTeam();
   const inTeam = async (scope: TeamScope): Promise<Answer> => {
     const memberContext = await asMember(ports, scope, caller, route);
-    const input = parseInput(route, request.input);
+    const input = parseInput(route.input, request.input);
     return onceForKey(scope.global, ports.secrets, { ...keyed, teamId, input }, () =>
       answerWith(route, memberContext, input),
     );

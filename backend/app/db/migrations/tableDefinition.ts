@@ -1,4 +1,4 @@
-import { PostgresAdapter, sql, type ColumnDataType, type Kysely } from 'kysely';
+import { PostgresAdapter, sql, type ColumnDataType, type Expression, type Kysely } from 'kysely';
 
 type ColumnType = 'text' | 'int' | 'real' | 'flag' | 'json' | 'bytes';
 
@@ -13,11 +13,18 @@ export interface TableDefinition {
 
 export type TableDefinitions = Record<string, TableDefinition>;
 
-function sqlType(db: Kysely<unknown>, type: ColumnType): ColumnDataType {
-  const bytes = db.getExecutor().adapter instanceof PostgresAdapter ? 'bytea' : 'blob';
-  return (
-    { text: 'text', json: 'text', int: 'bigint', real: 'double precision', flag: 'integer', bytes } as const
-  )[type];
+export function isPostgres(db: Kysely<unknown>): boolean {
+  return db.getExecutor().adapter instanceof PostgresAdapter;
+}
+
+function sqlType(db: Kysely<unknown>, type: ColumnType): ColumnDataType | Expression<unknown> {
+  // Text sorts by its bytes on both engines, whatever the locale of the PostgreSQL cluster.
+  const [text, bytes] = isPostgres(db)
+    ? ([sql`text collate "C"`, 'bytea'] as const)
+    : (['text', 'blob'] as const);
+  return ({ text, json: text, int: 'bigint', real: 'double precision', flag: 'integer', bytes } as const)[
+    type
+  ];
 }
 
 export async function createTable(

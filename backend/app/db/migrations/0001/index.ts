@@ -1,5 +1,5 @@
-import type { Migration } from 'kysely';
-import { createTable } from '../tableDefinition';
+import { sql, type Migration } from 'kysely';
+import { createTable, isPostgres } from '../tableDefinition';
 import { accounts } from './accounts';
 import { conversations } from './conversations';
 import { focus } from './focus';
@@ -22,5 +22,11 @@ export const firstRelease: Migration = {
       ...conversations,
     };
     for (const [name, definition] of Object.entries(tables)) await createTable(db, name, definition);
+    if (isPostgres(db)) {
+      // The socket adapter passes events that are too long for NOTIFY through this table.
+      await sql`create table socket_io_attachments (
+        id bigserial primary key, created_at timestamptz default now(), payload bytea
+      )`.execute(db);
+    }
   },
 };

@@ -1,0 +1,3 @@
+import type { Clock } from '@cockpit/core/ports/index';
+
+export const systemClock: Clock = { now: () => new Date() };

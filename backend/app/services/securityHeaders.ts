@@ -1,0 +1,42 @@
+import { hash } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import type { FastifyHelmetOptions } from '@fastify/helmet';
+import type { Settings } from '../settings';
+
+const SELF = "'self'";
+
+function inlineScriptHashes(webFolder: string): string[] {
+  const page = readFileSync(join(webFolder, 'index.html'), 'utf8');
+  const scripts = [...page.matchAll(/<script[^>]*>([^]*?)<\/script>/g)].map(([, text]) => text ?? '');
+  return scripts.filter(Boolean).map((text) => `'sha256-${hash('sha256', text, 'base64')}'`);
+}
+
+/** The page may load from and talk to its own server, and to Sentry only when that is set up. */
+export function securityHeaders(settings: Settings, webFolder: string | undefined): FastifyHelmetOptions {
+  const crashReports = settings.EXPO_PUBLIC_SENTRY_DSN
+    ? [new URL(settings.EXPO_PUBLIC_SENTRY_DSN).origin]
+    : [];
+  return {
+    contentSecurityPolicy: {
+      useDefaults: false,
+      directives: {
+        defaultSrc: [SELF],
+        scriptSrc: [SELF, ...(webFolder ? inlineScriptHashes(webFolder) : [])],
+        // React Native for Web writes its styles into the page.
+        styleSrc: [SELF, "'unsafe-inline'"],
+        imgSrc: [SELF, 'blob:', 'data:'],
+        fontSrc: [SELF, 'data:'],
+        connectSrc: [SELF, 'blob:', 'data:', ...crashReports],
+        objectSrc: ["'none'"],
+        baseUri: ["'none'"],
+        formAction: [SELF],
+        frameAncestors: ["'none'"],
+      },
+    },
+    strictTransportSecurity: Boolean(settings.TLS_CERT || settings.TRUST_PROXY) && {
+      includeSubDomains: false,
+    },
+    xFrameOptions: { action: 'deny' },
+  };
+}
