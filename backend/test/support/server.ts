@@ -28,7 +28,7 @@ export async function openServer({ now, env = {}, webFolder }: ServerOptions = {
   const clock = manualClock(now);
   const store = await openTestEngine();
   const { app, ports } = await buildApp({
-    settings: readSettings(env),
+    settings: readSettings({ RATE_LIMIT_PER_MIN: '1000000', ...env }),
     engine: store.engine,
     clock,
     webFolder,
