@@ -18,6 +18,8 @@ interface ComposerProps {
   maxLength: number;
   multiline?: boolean;
   leading?: ReactNode;
+  /** Shown under the box, such as suggestions. `clear` empties the box and keeps the keyboard. */
+  below?(entry: string, clear: () => void): ReactNode;
   onType?(text: string): void;
   /** When it throws, the text comes back with the reason. */
   onSubmit(text: string): unknown;
@@ -25,7 +27,7 @@ interface ComposerProps {
 
 /** One box and one button, for quick add, comments and chat. It keeps the keyboard up between entries. */
 export function Composer(props: ComposerProps): ReactElement {
-  const { label, submitLabel, icon = 'add', maxLength, multiline, leading, onType, onSubmit } = props;
+  const { label, submitLabel, icon = 'add', maxLength, multiline, leading, below, onType, onSubmit } = props;
   const { t } = useTranslation();
   const [text, setText] = useState('');
   const [problem, setProblem] = useState<string | null>(null);
@@ -89,6 +91,7 @@ export function Composer(props: ComposerProps): ReactElement {
           {remark}
         </Text>
       )}
+      {below?.(entry, () => type(''))}
     </Column>
   );
 }
