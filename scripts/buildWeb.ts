@@ -1,13 +1,18 @@
+import { createHash } from 'node:crypto';
 import { readFile, writeFile } from 'node:fs/promises';
+import { join, sep } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 import { runExpo } from './runExpo';
-import { buildIfStale, filesUnder } from './staleness';
+import { buildIfStale, filesUnder, projectRoot } from './staleness';
+
+const SERVICE_WORKER = 'frontend/serviceWorker.js';
 
 const inputs = [
   ...['app', 'src', 'assets', 'public', 'app.config.ts', 'metro.config.js', 'babel.config.js'].map(
     (path) => `frontend/${path}`,
   ),
+  SERVICE_WORKER,
   'core/src',
   'package-lock.json',
   'scripts/buildWeb.ts',
@@ -22,6 +27,19 @@ async function precompress(file: string, quality: number): Promise<void> {
   );
 }
 
+/** Its text changes with any file of the build, which is what makes browsers fetch the new shell. */
+async function writeServiceWorker(folder: string): Promise<void> {
+  const shellFiles = filesUnder(folder).filter((file) => !/(\.map|metadata\.json)$/.test(file));
+  const hash = createHash('sha256');
+  for (const file of shellFiles) hash.update(await readFile(file));
+  const shell = {
+    version: hash.digest('hex').slice(0, 16),
+    files: shellFiles.map((file) => encodeURI(file.slice(folder.length).replaceAll(sep, '/'))),
+  };
+  const source = await readFile(join(projectRoot, SERVICE_WORKER), 'utf8');
+  await writeFile(join(folder, 'service-worker.js'), `const SHELL = ${JSON.stringify(shell)};\n${source}`);
+}
+
 export function buildWeb(): Promise<void> {
   // The best compression takes several seconds, which a quick rebuild can do without.
   const quality = process.env.QUICK_BUILD ? 1 : constants.BROTLI_MAX_QUALITY;
@@ -29,6 +47,7 @@ export function buildWeb(): Promise<void> {
   return buildIfStale({ output: 'dist/web', inputs, settings }, async (folder) => {
     console.log('Building the web app. The first time takes a minute or two.');
     runExpo(['export', '--platform', 'web', '--output-dir', folder]);
+    await writeServiceWorker(folder);
     const compressible = filesUnder(folder).filter((file) => /\.(js|css|html|json|ttf|svg)$/.test(file));
     await Promise.all(compressible.map((file) => precompress(file, quality)));
   });

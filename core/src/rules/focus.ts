@@ -68,12 +68,3 @@ export function reorder(focus: readonly FocusItem[], ids: readonly string[]): Pl
     .sort((a, b) => rank(a) - rank(b))
     .map((item, index) => ({ item, to: { date: item.date, order: index + 1 } }));
 }
-
-export function withPlacements(date: Day, list: FocusList, placements: readonly Placement[]): FocusList {
-  if (placements.length === 0) return list;
-  const placed = (item: FocusItem): FocusItem => ({
-    ...item,
-    ...placements.find((placement) => placement.item.id === item.id)?.to,
-  });
-  return focusListOn(date, [...list.focus, ...list.waiting].map(placed));
-}

@@ -3,8 +3,8 @@ import { describe, expect, it } from 'vitest';
 import { applyToFocusList } from '../../src/features/focus/listProjection';
 import { updated } from '../../src/offline/rowChanges';
 import { addDays } from '../../src/rules/dates';
-import { focusListOn, refusalToAdd, reorder, rollover, withPlacements } from '../../src/rules/focus';
-import type { FocusItem } from '../../src/schemas/focus';
+import { focusListOn, refusalToAdd, reorder, rollover, type Placement } from '../../src/rules/focus';
+import type { FocusItem, FocusList } from '../../src/schemas/focus';
 
 const FRIDAY = '2027-03-05';
 const MONDAY = '2027-03-08';
@@ -29,6 +29,12 @@ const viewerOn = (day: string) => ({
   dayIn: () => day,
 });
 const idsOf = (items: FocusItem[]) => items.map(({ id }) => id);
+const withPlacements = (day: string, list: FocusList, placements: Placement[]) =>
+  applyToFocusList(
+    list,
+    placements.map((moved) => updated('focusItems', moved.item, moved.to)),
+    viewerOn(day),
+  );
 
 describe('rollover', () => {
   const histories = fc

@@ -1,1 +1,24 @@
-export function useFocusRollover(): void {}
+import { rollover } from '@cockpit/core/rules/focus';
+import { useLayoutEffect, useRef } from 'react';
+import { useClock } from '@/store/clock';
+import { carryOver } from './useFocusEdits';
+import { useToday } from './useToday';
+
+/**
+ * Carries items over whenever some wait and today has room. That one condition covers launch, a return to the
+ * foreground and midnight, with or without a network. It acts before the frame is drawn.
+ */
+export function useFocusRollover(): void {
+  const today = useToday().data;
+  const date = useClock(({ deviceDay }) => deviceDay);
+  const lastAsked = useRef('');
+
+  useLayoutEffect(() => {
+    const placements = today ? rollover(date, today) : [];
+    const request = [date, ...placements.map(({ item }) => item.id)].join();
+    // A refused rollover puts its items back, and must not be sent again for ever.
+    if (placements.length === 0 || request === lastAsked.current) return;
+    lastAsked.current = request;
+    carryOver(date, placements);
+  }, [today, date]);
+}

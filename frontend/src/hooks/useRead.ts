@@ -1,8 +1,7 @@
-import { ApiError } from '@cockpit/core/api/errors';
 import type { InputOf, OutputOf, ReadKey } from '@cockpit/core/api/routes';
 import { hashKey, useQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
-import { projectionOf } from '@/lib/cache/queryClient';
+import { useEffect, useMemo, useRef } from 'react';
+import { isGone, projectionOf } from '@/lib/cache/queryClient';
 import { needs } from '@/lib/edits/edit';
 import { viewerAt } from '@/lib/viewer';
 import { useClock } from '@/store/clock';
@@ -43,9 +42,18 @@ export function useRead<Key extends ReadKey>(
     enabled: input !== null && !namesUnsentRow,
   });
 
-  const isGone = query.error instanceof ApiError && [403, 404].includes(query.error.status);
-  const answer = isGone ? undefined : (query.data ?? fallback);
+  const answer = isGone(query.error) ? undefined : (query.data ?? fallback);
   const inputText = hashKey([input ?? {}]);
+
+  // Under `cacheAs` a new input is the same query, which would not be fetched again by itself.
+  const fetchedFor = useRef(inputText);
+  const { refetch, isEnabled } = query;
+  const isCachedApart = cacheAs !== undefined && isEnabled;
+  useEffect(() => {
+    if (isCachedApart && fetchedFor.current !== inputText) void refetch();
+    fetchedFor.current = inputText;
+  }, [isCachedApart, inputText, refetch]);
+
   const data = useMemo(() => {
     const [parameters] = JSON.parse(inputText);
     const viewer = viewerAt(userId, clock);
@@ -53,7 +61,7 @@ export function useRead<Key extends ReadKey>(
     return base && projection.apply ? projection.apply(base, changes, parameters, viewer) : base;
   }, [answer, projection, changes, inputText, userId, clock]) as OutputOf<Key> | undefined;
 
-  if (data !== undefined) return { data, status: 'ready', error: null, refetch: query.refetch };
+  if (data !== undefined) return { data, status: 'ready', error: null, refetch };
   const status = query.error ? 'failed' : query.isPaused ? 'offline' : 'loading';
-  return { data, status, error: query.error, refetch: query.refetch };
+  return { data, status, error: query.error, refetch };
 }

@@ -8,23 +8,41 @@ export interface KeyValueStorage {
 
 /** JSON values under one prefix. */
 export interface Shelf {
+  /** A damaged value is passed over, so that it can't keep the app from opening. */
   entries<Value>(prefix: string): Promise<[key: string, value: Value][]>;
   put(key: string, value: unknown): Promise<void>;
+  /** For a value that is already JSON. */
+  putJson(key: string, json: string): Promise<void>;
   remove(keys: string[]): Promise<void>;
   clear(prefix?: string): Promise<void>;
+}
+
+function parsed<Value>(json: string | null): Value | null {
+  try {
+    return JSON.parse(json ?? 'null');
+  } catch {
+    return null;
+  }
 }
 
 export function openShelf(storage: KeyValueStorage, root: string): Shelf {
   const keysUnder = async (prefix: string): Promise<string[]> =>
     (await storage.getAllKeys()).filter((key) => key.startsWith(root + prefix));
+  const removeAll = async (keys: string[]): Promise<void> => {
+    if (keys.length > 0) await storage.multiRemove(keys);
+  };
   return {
-    async entries(prefix) {
+    async entries<Value>(prefix: string) {
       const pairs = await storage.multiGet(await keysUnder(prefix));
-      return pairs.flatMap(([key, text]) => (text ? [[key.slice(root.length), JSON.parse(text)]] : []));
+      return pairs.flatMap(([key, json]): [string, Value][] => {
+        const value = parsed<Value>(json);
+        return value === null ? [] : [[key.slice(root.length), value]];
+      });
     },
     put: (key, value) => storage.setItem(root + key, JSON.stringify(value)),
-    remove: (keys) => storage.multiRemove(keys.map((key) => root + key)),
-    clear: async (prefix = '') => storage.multiRemove(await keysUnder(prefix)),
+    putJson: (key, json) => storage.setItem(root + key, json),
+    remove: (keys) => removeAll(keys.map((key) => root + key)),
+    clear: async (prefix = '') => removeAll(await keysUnder(prefix)),
   };
 }
 
@@ -36,5 +54,15 @@ export function memoryStorage(): KeyValueStorage {
     multiGet: async (keys) => keys.map((key) => [key, values.get(key) ?? null]),
     setItem: async (key, value) => void values.set(key, value),
     multiRemove: async (keys) => keys.forEach((key) => values.delete(key)),
+  };
+}
+
+/** Runs jobs one after another, so that a slow write can't land on top of a later one. */
+export function takingTurns(): <Result>(job: () => Promise<Result>) => Promise<Result> {
+  let last: Promise<unknown> = Promise.resolve();
+  return (job) => {
+    const result = last.then(job);
+    last = result.catch(() => undefined);
+    return result;
   };
 }

@@ -8,6 +8,8 @@ const RECONNECT_MS = { first: 500, longest: 10_000 };
 export interface RealtimeEvents extends ServerEvents {
   /** Events may have been missed before this. */
   connect: undefined;
+  /** Its payload is Socket.IO's reason. */
+  disconnect: string;
   /** The server turned the socket away or dropped it, so the sign-in or membership may have changed. */
   refused: undefined;
 }

@@ -1,20 +1,20 @@
-import { onlineManager, type QueryClient } from '@tanstack/react-query';
+import { focusManager, onlineManager } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { keepAppShell, tabsSharing } from '@/services/browser';
 import { noteServerTime } from '@/store/clock';
 import { showSnack } from '@/store/snackbar';
 import { createApi, type Api } from './api';
 import { followChanges } from './cache/liveUpdates';
-import { persistCache } from './cache/persistence';
-import { createQueryClient, readingFrom, writeIntoCache } from './cache/queryClient';
 import type { DemoBackend } from './demoBackend';
 import { openShelf, type KeyValueStorage, type Shelf } from './deviceStorage';
-import { openEditQueue, type EditQueue } from './edits/queue';
-import { confirmedChanges, sendEdit } from './edits/transport';
+import { explainRefusal } from './edits/refusals';
 import { t } from './i18n';
 import { newId } from './ids';
 import { links } from './links';
+import { openLocalData, type LocalData } from './localData';
 import { noteReachable, watchReachability } from './network/reachability';
+import { ExplainedError } from './problems';
 import { connectRealtime, type Realtime } from './realtime';
 import { accountPrefix, storageKeys } from './storageKeys';
 import { viewerAt } from './viewer';
@@ -30,16 +30,13 @@ export interface WorkspaceOptions {
 }
 
 /** Everything that belongs to one user on one server. Nothing in it outlives their sign-in. */
-export interface Workspace {
+export interface Workspace extends LocalData {
   userId: string;
   demo: DemoBackend | null;
   api: Api;
   realtime: Realtime;
-  queryClient: QueryClient;
-  queue: EditQueue;
   shelf: Shelf;
   preferences: StoreApi<Record<string, unknown>>;
-  close(): void;
 }
 
 export async function openWorkspace(options: WorkspaceOptions): Promise<Workspace> {
@@ -60,60 +57,54 @@ export async function openWorkspace(options: WorkspaceOptions): Promise<Workspac
     },
   });
 
-  const queryClient = createQueryClient();
-  const persistence = await persistCache(queryClient, shelf);
   const [[, saved] = []] = await shelf.entries<Record<string, unknown>>(storageKeys.preferences);
   const realtime = demo?.realtime ?? connectRealtime(serverUrl, token ? { token } : { userId });
-  const queue = await openEditQueue({
+  const local = await openLocalData({
     shelf,
-    now: Date.now,
+    api,
+    realtime,
+    otherTabs: demo ? null : tabsSharing(accountPrefix(options) + storageKeys.edits),
+    now: () => Date.now(),
     newKey: newId,
+    viewer: () => viewerAt(userId),
     isOnline: () => onlineManager.isOnline(),
-    send: (edit, ageMs) => sendEdit(api, realtime, edit, ageMs),
-    async onSaved(edit, answer) {
-      const affected = readingFrom(edit.changes.map(({ table }) => table));
-      await queryClient.cancelQueries(affected);
-      writeIntoCache(queryClient, confirmedChanges(edit, answer), viewerAt(userId));
-      await persistence.flush();
-      // With nothing to show in its place, the edit stays pending until the screens have caught up.
-      if (edit.changes.length === 0) await queryClient.invalidateQueries();
-      else void queryClient.invalidateQueries(realtime.isConnected() ? affected : undefined);
-    },
-    onParked: ({ refusal }) =>
+    storageFull: () => new ExplainedError(t('offline.storage.editNotStored')),
+    onParked: (edit) =>
       showSnack({
-        message: refusal?.message ?? '',
+        message: t('offline.notSaved', { reason: explainRefusal(edit) }),
         isProblem: true,
-        action: { label: t('common.edit'), onPress: () => router.push(links.outbox) },
+        action: { label: t('offline.review'), onPress: () => router.navigate(links.outbox) },
       }),
   });
+  const { queue, persistence } = local;
 
   const stops = [
-    watchReachability(demo ? null : serverUrl, () => api.request('GET /me', {})),
-    followChanges(queryClient, realtime),
+    watchReachability(demo ? null : serverUrl, realtime, () => api.request('GET /me', {})),
+    followChanges(local.queryClient, realtime),
     onlineManager.subscribe((isOnline) => {
-      if (!isOnline) return;
+      if (!isOnline) return void persistence.flush();
       realtime.reconnect();
       void queue.drain();
     }),
-    persistence.stop,
-    queue.close,
+    // The system may end the app at any time once it is in the background.
+    focusManager.subscribe((isFocused) => void (isFocused ? queue.drain() : persistence.flush())),
+    local.close,
     realtime.close,
   ];
   void queue.drain();
+  if (!demo) keepAppShell();
 
   return {
+    ...local,
     userId,
     demo: demo ?? null,
     api,
     realtime,
-    queryClient,
-    queue,
     shelf,
     preferences: createStore(() => saved ?? {}),
     close() {
       isOpen = false;
       stops.forEach((stop) => stop());
-      void queryClient.cancelQueries();
     },
   };
 }

@@ -5,7 +5,7 @@ import type { FocusItem, FocusList } from '../../schemas/focus';
 
 function applyChange(items: FocusItem[], change: RowChange): FocusItem[] {
   const [taskChange] = changesTo([change], 'tasks');
-  if (taskChange?.set.status === 'done') {
+  if (taskChange?.set.status === 'done' && taskChange.row.status !== 'done') {
     return items.map((item) => (item.refId === change.row.id && !item.done ? { ...item, done: true } : item));
   }
   return applyToList(items, [change], 'focusItems', { belongs: () => true });

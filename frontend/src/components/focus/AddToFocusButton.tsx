@@ -1,9 +1,35 @@
+import { openItemFor } from '@cockpit/core/rules/focus';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui';
+import { addFocusItem } from '@/hooks/useFocusEdits';
+import { useToday } from '@/hooks/useToday';
+import { explainProblem } from '@/lib/problems';
+import { showSnack } from '@/store/snackbar';
 
-export function AddToFocusButton(_props: {
+interface AddToFocusButtonProps {
   refType: 'task' | 'bug';
   refId: string;
   text: string;
-}): ReactElement | null {
-  return null;
+}
+
+export function AddToFocusButton({ refType, refId, text }: AddToFocusButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const list = useToday().data ?? { focus: [], waiting: [] };
+  const isListed = openItemFor(list, refId) !== undefined;
+  const add = (): Promise<void> =>
+    addFocusItem(list, { refType, refId, text }).then(
+      () => showSnack({ message: t('focus.said.added') }),
+      (error: unknown) => showSnack({ message: explainProblem(error), isProblem: true }),
+    );
+
+  return (
+    <Button
+      look="ghost"
+      icon={isListed ? 'checkmark' : 'flash'}
+      title={t(isListed ? 'focus.button.added' : 'focus.button.add')}
+      disabled={isListed}
+      onPress={add}
+    />
+  );
 }

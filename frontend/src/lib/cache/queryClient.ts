@@ -14,6 +14,11 @@ export function projectionOf(route: ReadKey): Projection<object> {
   return projections[route] as Projection<object>;
 }
 
+/** The server says that there is no such thing for this user, so what was cached must not show. */
+export function isGone(error: unknown): boolean {
+  return error instanceof ApiError && [403, 404].includes(error.status);
+}
+
 export function createQueryClient(): QueryClient {
   return new QueryClient({
     defaultOptions: {

@@ -1,16 +1,26 @@
-import { ApiError } from '@cockpit/core/api/errors';
-import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { Shelf } from '../deviceStorage';
-import { storageKeys } from '../storageKeys';
-import { sendableEdits, type Edit } from './edit';
+import type { ApiError, ErrorBody } from '@cockpit/core/api/errors';
+import { DAY_MS } from '@cockpit/core/rules/dates';
+import { limits } from '@cockpit/core/rules/limits';
+import { amended, sendableEdits, withDependents, type Edit } from './edit';
+import type { EditLog } from './editLog';
+import { classifyFailure, FAULT_PATIENCE_MS, ownRefusals, retryDelay } from './failures';
 
-const RETRY_MS = { first: 1_000, longest: 30_000 };
+// A tab sends its own edits. Another takes them over only if they are still there after this long.
+const TAKE_OVER_MS = 3_000;
 
 export type NewEdit = Pick<Edit, 'route' | 'input' | 'label' | 'changes'>;
 export type Outcome<Answer = unknown> = { status: 'saved'; answer: Answer } | { status: 'queued' };
 
+/** Browser tabs that share this queue's storage. */
+export interface OtherTabs {
+  /** Runs `work` while no other tab is running its own. */
+  alone(work: () => Promise<void>): Promise<unknown>;
+  onWrite(listener: () => void): () => void;
+}
+
 export interface QueueOptions {
-  shelf: Shelf;
+  log: EditLog;
+  otherTabs: OtherTabs | null;
   now(): number;
   newKey(): string;
   isOnline(): boolean;
@@ -21,107 +31,150 @@ export interface QueueOptions {
 }
 
 export interface EditQueue {
-  store: StoreApi<{ edits: Edit[] }>;
+  store: EditLog['store'];
   /** With `awaitAnswer`, a refusal is thrown to the caller, who still holds the text, and is not parked. */
   add(edit: NewEdit, awaitAnswer: boolean): Promise<Outcome>;
+  /** Sends a parked edit again, corrected if need be. A second refusal parks it again and is thrown. */
+  retry(edit: Edit, corrections?: Record<string, string | number>): Promise<Outcome>;
+  /** Drops a parked edit and those that need its rows. */
+  discard(edit: Edit): Promise<void>;
+  /** Resolves once all that can be sent for now has been. */
   drain(): Promise<void>;
   close(): void;
 }
 
 interface Waiter {
+  holdsText: boolean;
   resolve(outcome: Outcome): void;
-  reject(refusal: ApiError): void;
+  reject(refusal: unknown): void;
 }
 
-function isFinal(error: unknown): error is ApiError {
-  return error instanceof ApiError && error.status < 500 && error.status !== 401 && error.status !== 429;
-}
-
-export async function openEditQueue(options: QueueOptions): Promise<EditQueue> {
-  const { shelf } = options;
-  const stored = (await shelf.entries<Edit>(storageKeys.edits)).map(([, edit]) => edit);
-  const store = createStore(() => ({ edits: stored.sort((a, b) => a.order - b.order) }));
+/** Sends stored edits in order, one at a time, each until the server has saved or refused it. */
+export function openEditQueue(options: QueueOptions): EditQueue {
+  const { log, otherTabs, now } = options;
+  const { store } = log;
   const waiters = new Map<string, Waiter>();
-  let isDraining = false;
+  const faultySince = new Map<string, number>();
+  let draining: Promise<void> | null = null;
+  let isWanted = false;
   let isClosed = false;
-  let failures = 0;
-  let retry: ReturnType<typeof setTimeout> | undefined;
+  let failuresInARow = 0;
+  let timer: ReturnType<typeof setTimeout> | undefined;
 
-  const replace = (key: string, ...next: Edit[]): void =>
-    store.setState(({ edits }) => ({ edits: edits.flatMap((edit) => (edit.key === key ? next : [edit])) }));
+  function drainAfter(delayMs: number): void {
+    clearTimeout(timer);
+    if (!isClosed) timer = setTimeout(drain, delayMs);
+  }
 
-  async function drop({ key }: Edit): Promise<void> {
-    await shelf.remove([storageKeys.edits + key]);
-    replace(key);
+  async function park(edit: Edit, refusal: ErrorBody): Promise<void> {
+    const parked = { ...edit, refusal };
+    faultySince.delete(edit.key);
+    if (!waiters.has(edit.key)) options.onParked(parked);
+    await log.replace(parked);
+  }
+
+  async function settleFailure(edit: Edit, error: unknown): Promise<void> {
+    const failure = classifyFailure(error);
+    if (failure === 'refused') {
+      const waiter = waiters.get(edit.key);
+      await (waiter?.holdsText ? log.remove([edit]) : park(edit, (error as ApiError).body));
+      return waiter?.reject(error);
+    }
+    if (failure !== 'fault') throw error;
+    const since = faultySince.get(edit.key) ?? now();
+    faultySince.set(edit.key, since);
+    if (now() - since < FAULT_PATIENCE_MS) throw error;
+    return park(edit, { code: ownRefusals.keptFailing, message: '' });
   }
 
   async function sendOne(edit: Edit): Promise<void> {
+    const ageMs = Math.max(0, now() - edit.madeAt);
+    if (ageMs > limits.receiptDays * DAY_MS && !edit.isAgeAccepted) {
+      return park(edit, { code: ownRefusals.tooOld, message: '' });
+    }
+    // After a sign-out, a late reply changes nothing. The edit stays stored, and its key makes a repeat harmless.
     try {
-      const answer = await options.send(edit, options.now() - edit.madeAt);
+      const answer = await options.send(edit, ageMs);
       if (isClosed) return;
       await options.onSaved(edit, answer);
-      await drop(edit);
+      await log.remove([edit]);
       waiters.get(edit.key)?.resolve({ status: 'saved', answer });
     } catch (error) {
-      if (!isFinal(error) || isClosed) throw error;
-      const waiter = waiters.get(edit.key);
-      if (waiter) {
-        await drop(edit);
-        waiter.reject(error);
-      } else {
-        const parked = { ...edit, refusal: error.body };
-        await shelf.put(storageKeys.edits + edit.key, parked);
-        replace(edit.key, parked);
-        options.onParked(parked);
-      }
+      if (!isClosed) await settleFailure(edit, error);
     }
-    waiters.delete(edit.key);
   }
 
-  async function drain(): Promise<void> {
-    if (isDraining) return;
-    isDraining = true;
-    clearTimeout(retry);
-    try {
-      for (;;) {
-        const [edit] = sendableEdits(store.getState().edits);
-        if (!edit || isClosed || !options.isOnline()) break;
-        await sendOne(edit);
-        failures = 0;
-      }
-    } catch {
-      retry = setTimeout(() => void drain(), Math.min(RETRY_MS.first * 2 ** failures++, RETRY_MS.longest));
+  async function sendAll(): Promise<void> {
+    if (otherTabs) await log.reload();
+    while (!isClosed && options.isOnline()) {
+      const [edit] = sendableEdits(store.getState().edits);
+      if (!edit || !log.isStored(edit)) break;
+      await sendOne(edit);
+      waiters.get(edit.key)?.resolve({ status: 'queued' });
+      waiters.delete(edit.key);
+      failuresInARow = 0;
     }
-    isDraining = false;
+  }
+
+  async function drainWhileWanted(): Promise<void> {
+    let isDelayed = false;
+    while (isWanted) {
+      isWanted = false;
+      clearTimeout(timer);
+      try {
+        await (otherTabs ? otherTabs.alone(sendAll) : sendAll());
+        isDelayed = false;
+      } catch (error) {
+        isDelayed = true;
+        if (classifyFailure(error) !== 'signedOut') drainAfter(retryDelay(failuresInARow++, error));
+      }
+    }
+    draining = null;
     waiters.forEach((waiter) => waiter.resolve({ status: 'queued' }));
     waiters.clear();
+    if (isDelayed !== store.getState().isDelayed) store.setState({ isDelayed });
   }
 
-  async function add(draft: NewEdit, awaitAnswer: boolean): Promise<Outcome> {
-    const madeAt = options.now();
-    const order = Math.max(madeAt, (store.getState().edits.at(-1)?.order ?? 0) + 1);
-    const edit: Edit = { ...draft, version: 1, key: options.newKey(), madeAt, order, refusal: null };
-    store.setState(({ edits }) => ({ edits: [...edits, edit] }));
-    try {
-      await shelf.put(storageKeys.edits + edit.key, edit);
-    } catch (error) {
-      replace(edit.key);
-      throw error;
-    }
-    const outcome = awaitAnswer
-      ? new Promise<Outcome>((resolve, reject) => waiters.set(edit.key, { resolve, reject }))
-      : ({ status: 'queued' } as const);
-    void drain();
-    return outcome;
+  function drain(): Promise<void> {
+    isWanted = true;
+    return (draining ??= Promise.resolve().then(drainWhileWanted));
   }
+
+  function answerTo({ key }: Edit, holdsText: boolean): Promise<Outcome> {
+    if (!options.isOnline()) return Promise.resolve({ status: 'queued' });
+    return new Promise((resolve, reject) => waiters.set(key, { holdsText, resolve, reject }));
+  }
+
+  const stopWatchingTabs = otherTabs?.onWrite(() => {
+    void log.reload();
+    if (!store.getState().isDelayed) drainAfter(TAKE_OVER_MS);
+  });
 
   return {
     store,
-    add,
     drain,
+    async add(draft, awaitAnswer) {
+      const madeAt = now();
+      const order = Math.max(madeAt, (store.getState().edits.at(-1)?.order ?? 0) + 1);
+      const edit: Edit = { ...draft, version: 1, key: options.newKey(), madeAt, order, refusal: null };
+      try {
+        await log.append(edit);
+        return awaitAnswer ? answerTo(edit, true) : { status: 'queued' };
+      } finally {
+        void drain();
+      }
+    },
+    async retry(edit, corrections = {}) {
+      const isAgeAccepted = edit.isAgeAccepted || edit.refusal?.code === ownRefusals.tooOld;
+      await log.replace({ ...amended(edit, corrections), refusal: null, isAgeAccepted });
+      void drain();
+      return answerTo(edit, false);
+    },
+    discard: ({ key }) => log.remove(withDependents(store.getState().edits, (edit) => edit.key === key)),
     close() {
       isClosed = true;
-      clearTimeout(retry);
+      clearTimeout(timer);
+      stopWatchingTabs?.();
     },
   };
 }

@@ -1,19 +1,23 @@
 import { apiHeaders } from '@cockpit/core/api/headers';
 import type { RowChange } from '@cockpit/core/offline/rowChanges';
 import { socketWrites } from '@cockpit/core/ports/events';
-import { refusalOf, type Api } from '../api';
+import { refusalOf, UnreachableError, type Api } from '../api';
 import type { Realtime } from '../realtime';
 import type { Edit } from './edit';
 
 /** Messages and pins go by socket when there is one. Either way the key is the same, so nothing doubles. */
-export async function sendEdit(api: Api, realtime: Realtime, edit: Edit, ageMs: number): Promise<unknown> {
+export async function sendEdit(
+  api: Api,
+  realtime: Pick<Realtime, 'write'>,
+  edit: Edit,
+  ageMs: number,
+): Promise<unknown> {
   const [event] = Object.entries(socketWrites).find(([, route]) => route === (edit.route as string)) ?? [];
   const answer =
     event && (await realtime.write(event, { ...edit.input, idempotencyKey: edit.key, editAgeMs: ageMs }));
   if (answer) {
-    const refusal = answer.status >= 300 && refusalOf(answer.status, answer.body);
-    if (refusal) throw refusal;
-    return answer.body;
+    if (answer.status < 300) return answer.body;
+    throw refusalOf(answer.status, answer.body) ?? new UnreachableError();
   }
   const headers = { [apiHeaders.idempotencyKey]: edit.key, [apiHeaders.editAge]: String(ageMs) };
   return api.request(edit.route, edit.input as never, { headers });

@@ -1,0 +1,95 @@
+import { refusalToAdd } from '@cockpit/core/rules/focus';
+import { limits } from '@cockpit/core/rules/limits';
+import type { Today } from '@cockpit/core/schemas/today';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button, Column, Composer, Icon, Notice, Tap, Text } from '@/components/ui';
+import { addFocusItem, type FocusDraft } from '@/hooks/useFocusEdits';
+import { explainProblem } from '@/lib/problems';
+import { colors, radius, space } from '@/theme';
+import { useSuggestions } from './useSuggestions';
+
+const SHOWN_UNASKED = 3;
+
+interface SuggestionsProps {
+  today: Today;
+  typed: string;
+  onAdded(): void;
+}
+
+function Suggestions({ today, typed, onAdded }: SuggestionsProps): ReactElement {
+  const { t } = useTranslation();
+  const suggestions = useSuggestions(today, typed);
+  const [isExpanded, setExpanded] = useState(false);
+  const [refused, setRefused] = useState<{ reason: string; listLength: number } | null>(null);
+  const unasked = typed || today.focus.length === 0 ? SHOWN_UNASKED : 0;
+  const shown = isExpanded && !typed ? suggestions : suggestions.slice(0, unasked);
+
+  function add(draft: FocusDraft): void {
+    const listLength = today.focus.length;
+    if (!refusalToAdd(today, draft.refId)) onAdded();
+    addFocusItem(today, draft).catch((error: unknown) =>
+      setRefused({ reason: explainProblem(error), listLength }),
+    );
+  }
+
+  return (
+    <>
+      {refused?.listLength === today.focus.length && <Notice tone="danger" text={refused.reason} />}
+      {shown.map(({ draft, detail }) => (
+        <Tap
+          key={draft.refId}
+          label={t('focus.suggestions.add', draft)}
+          onPress={() => add(draft)}
+          style={styles.suggestion}
+        >
+          <Icon name={draft.refType === 'bug' ? 'bug-outline' : 'checkbox-outline'} size={18} color="muted" />
+          <Column gap="none" fill>
+            <Text color="white" numberOfLines={2}>
+              {draft.text}
+            </Text>
+            <Text variant="meta">{detail}</Text>
+          </Column>
+          <Icon name="add-circle" size={22} />
+        </Tap>
+      ))}
+      {!typed && suggestions.length > unasked && (
+        <Button
+          look="quiet"
+          icon={isExpanded ? 'chevron-up' : 'chevron-down'}
+          title={t(isExpanded ? 'focus.suggestions.hide' : 'focus.suggestions.show')}
+          aria-expanded={isExpanded}
+          onPress={() => setExpanded(!isExpanded)}
+          style={styles.toggle}
+        />
+      )}
+    </>
+  );
+}
+
+export function QuickAdd({ today }: { today: Today }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Composer
+      label={t('focus.quickAdd')}
+      submitLabel={t('focus.quickAddSubmit')}
+      maxLength={limits.title}
+      onSubmit={(text) => addFocusItem(today, { refType: 'free', refId: null, text })}
+      below={(typed, clear) => <Suggestions today={today} typed={typed} onAdded={clear} />}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  suggestion: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+    borderRadius: radius.control,
+    backgroundColor: colors.track,
+  },
+  toggle: { alignSelf: 'flex-start' },
+});
