@@ -25,7 +25,7 @@ async function mailCode(smtpUrl: string, from: string, email: string, code: stri
   await createTransport(withSafeDefaults(smtpUrl)).sendMail({
     from,
     to: { name: '', address: email },
-    subject: 'Your Sprint Planning Cockpit code',
+    subject: 'Your Sprint Cockpit code',
     text: [
       `Your sign-in code is ${code}`,
       `It works once, for ${SECRET_MINUTES} minutes.`,

@@ -114,6 +114,8 @@ export const accountSchema = z.object({
 });
 export type AccountSecurity = z.infer<typeof accountSchema>;
 
+export const proofRequest = z.object({ code: codeField });
+
 export const profileRequest = userSchema.pick({ displayName: true });
 
 const currentPassword = z

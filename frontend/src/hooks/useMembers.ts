@@ -1,8 +1,11 @@
 import { limits } from '@cockpit/core/rules/limits';
+import type { Page } from '@cockpit/core/schemas/pages';
 import type { Member } from '@cockpit/core/schemas/teams';
 import { useMemo } from 'react';
+import type { Api } from '@/lib/api';
 import { t } from '@/lib/i18n';
 import { useRead } from './useRead';
+import { useWorkspace } from './useWorkspace';
 
 export interface Members {
   /** Those who are in the team now. */
@@ -11,8 +14,19 @@ export interface Members {
   nameOf(userId: string | null): string;
 }
 
+const EVERYONE = { former: true, limit: limits.pageSize.max };
+
+/** With those who left, a team can outgrow one page. */
+async function fetchEveryone(api: Api, signal: AbortSignal, cursor?: string): Promise<Page<Member>> {
+  const { items, nextCursor } = await api.request('GET /members', { ...EVERYONE, cursor }, { signal });
+  const rest = nextCursor ? (await fetchEveryone(api, signal, nextCursor)).items : [];
+  return { items: [...items, ...rest], nextCursor: null };
+}
+
 export function useMembers(): Members {
-  const everyone = useRead('GET /members', { former: true, limit: limits.pageSize.max }).data?.items;
+  const { api } = useWorkspace();
+  const everyone = useRead('GET /members', EVERYONE, { fetch: (signal) => fetchEveryone(api, signal) }).data
+    ?.items;
   return useMemo(() => {
     const names = new Map(everyone?.map(({ userId, displayName }) => [userId, displayName]));
     return {

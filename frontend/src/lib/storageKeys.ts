@@ -2,6 +2,10 @@
 export const storageKeys = {
   account: 'cockpit.account.v1',
   token: 'cockpit.token.v1',
+  installed: 'cockpit.installed.v1',
+  server: 'cockpit.server.v1',
+  owedLogouts: 'cockpit.logouts.v1',
+  providerAttempt: 'cockpit.provider.v1',
   cache: 'cache.v1.',
   edits: 'edit.v1.',
   preferences: 'preferences.v1',

@@ -1,8 +1,14 @@
-import * as z from 'zod';
 import { route } from '../../api/route';
 import { writeTeam } from '../../api/teamScope';
 import { tokenRoom } from '../../ports/events';
-import { accountSchema, codeField, deleteAccountRequest, newPasswordRequest, profileRequest, userSchema } from '../../schemas/accounts';
+import {
+  accountSchema,
+  proofRequest,
+  deleteAccountRequest,
+  newPasswordRequest,
+  profileRequest,
+  userSchema,
+} from '../../schemas/accounts';
 import { nothing } from '../../schemas/fields';
 import { meSchema } from '../../schemas/teams';
 import { teamStore } from '../../store/stores';
@@ -80,7 +86,7 @@ export const accountRoutes = {
   'POST /auth/prove': route({
     summary: 'Prove one’s address with a code that was mailed to it',
     access: 'user',
-    input: z.object({ code: codeField }),
+    input: proofRequest,
     output: null,
     async run(context, { code }) {
       if (!mailsCodes(context)) throw notSetUp('Mail is not set up on this server');

@@ -1,5 +1,6 @@
-import { Redirect, Stack, useUnstableGlobalHref, type Href } from 'expo-router';
-import { use, useEffect, useMemo, useState, type ReactElement } from 'react';
+import { Redirect, Stack } from 'expo-router';
+import { useEffect, useMemo, type ReactElement } from 'react';
+import { SignInGate } from '@/components/account/SignInGate';
 import { Loaded, Screen } from '@/components/ui';
 import { useCalendarFollowUp } from '@/hooks/useCalendarFollowUp';
 import { useFocusRollover } from '@/hooks/useFocusRollover';
@@ -8,7 +9,6 @@ import { useMembers } from '@/hooks/useMembers';
 import { useNotifications } from '@/hooks/useNotifications';
 import { useProjects } from '@/hooks/useProjects';
 import { useUploadLane } from '@/hooks/useUploadLane';
-import { WorkspaceContext } from '@/hooks/useWorkspace';
 import { links } from '@/lib/links';
 import { useAccount } from '@/store/account';
 
@@ -20,15 +20,8 @@ function BackgroundWork(): null {
   useCalendarFollowUp();
   useUploadLane();
   useNotifications();
+  useEffect(() => useAccount.setState({ returnTo: null }), []);
   return null;
-}
-
-function SendTo({ href, thenReturn }: { href: Href; thenReturn: boolean }): ReactElement {
-  const [opened] = useState(useUnstableGlobalHref());
-  useEffect(() => {
-    if (thenReturn) useAccount.setState({ returnTo: opened });
-  }, [opened, thenReturn]);
-  return <Redirect href={href} />;
 }
 
 function SignedIn(): ReactElement {
@@ -41,7 +34,7 @@ function SignedIn(): ReactElement {
   if (!me) {
     return (
       <Screen>
-        <Loaded read={read}>{() => <SendTo href={links.teamSetup} thenReturn={false} />}</Loaded>
+        <Loaded read={read}>{() => <Redirect href={links.teamSetup} />}</Loaded>
       </Screen>
     );
   }
@@ -58,11 +51,9 @@ function SignedIn(): ReactElement {
 
 /** Lets in a signed-in member of a team, and sends anyone else to the step that they lack. */
 export function TeamGate(): ReactElement {
-  const workspace = use(WorkspaceContext);
-  const [cameSignedOut] = useState(!workspace);
-  return workspace ? (
-    <SignedIn key={workspace.userId} />
-  ) : (
-    <SendTo href={links.signIn} thenReturn={cameSignedOut} />
+  return (
+    <SignInGate>
+      <SignedIn />
+    </SignInGate>
   );
 }

@@ -1,0 +1,22 @@
+import { Redirect, useUnstableGlobalHref } from 'expo-router';
+import { Fragment, use, useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { WorkspaceContext } from '@/hooks/useWorkspace';
+import { links } from '@/lib/links';
+import { useAccount } from '@/store/account';
+
+function SendToSignIn({ thenReturn }: { thenReturn: boolean }): ReactElement {
+  const [opened] = useState(useUnstableGlobalHref());
+  useEffect(() => {
+    if (!opened.startsWith(links.signIn)) useAccount.setState({ returnTo: thenReturn ? opened : null });
+  }, [opened, thenReturn]);
+  return <Redirect href={links.signIn} />;
+}
+
+/** Shows its children to someone who is signed in. Anyone else signs in first, and then comes back here. */
+export function SignInGate({ children }: { children: ReactNode }): ReactElement {
+  const workspace = use(WorkspaceContext);
+  const hasExpired = useAccount((account) => account.hasExpired);
+  const [cameSignedOut] = useState(!workspace);
+  if (!workspace) return <SendToSignIn thenReturn={cameSignedOut || hasExpired} />;
+  return <Fragment key={workspace.userId}>{children}</Fragment>;
+}

@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Column, Notice } from '@/components/ui';
+import { useAction } from '@/hooks/useAction';
+import { useWorkspace } from '@/hooks/useWorkspace';
+import { endSession } from '@/lib/session';
+import { askToConfirm } from '@/services/confirm';
+
+export function SignOutButton(): ReactElement {
+  const { t } = useTranslation();
+  const { queue, demo } = useWorkspace();
+  const { run, problem } = useAction();
+
+  async function signOut(): Promise<void> {
+    const count = queue.store.getState().edits.length;
+    const question = {
+      title: t('account.signOut.title'),
+      message: t('account.signOut.unsent', { count }),
+      confirmLabel: t('account.signOut.confirm'),
+      isDestructive: true,
+    };
+    if (count === 0 || (await askToConfirm(question))) await endSession();
+  }
+
+  return (
+    <Column>
+      {problem && <Notice tone="danger" text={problem} />}
+      <Button
+        look="ghost"
+        icon="log-out"
+        title={t(demo ? 'account.signOut.demo' : 'account.signOut.action')}
+        onPress={() => run(signOut)}
+      />
+    </Column>
+  );
+}
