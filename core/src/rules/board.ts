@@ -1,5 +1,4 @@
 import type { Task, TaskStatus } from '../schemas/tasks';
-import { limits } from './limits';
 import { latestDoneFirst, taskKey } from './tasks';
 
 export const taskStatuses: readonly TaskStatus[] = ['todo', 'doing', 'done'];
@@ -44,4 +43,4 @@ export function boardColumns(tasks: readonly Task[], filter: BoardFilter): Recor
 }
 
 /** The estimates offered as one tap. Any whole number up to the limit can be typed. */
-export const usualEstimates: readonly number[] = [0, 1, 2, 3, 5, 8, 13, 20, limits.taskPoints];
+export const usualEstimates: readonly number[] = [1, 2, 3, 5, 8, 13];

@@ -1,17 +1,17 @@
 import type { PersonLoad, Velocity } from '../schemas/planning';
-import type { Sprint } from '../schemas/sprints';
+import type { Sprint, SprintPlan } from '../schemas/sprints';
+import type { Burndown } from '../schemas/sprintView';
 import type { Task } from '../schemas/tasks';
 import { addDays, daysBetween, eachDay, latest, weekdayOf, type Day } from './dates';
 import { limits } from './limits';
 import { workingDaysOf, type SprintCalendar } from './workingDays';
 
-export type SprintPlan = Pick<
-  Sprint,
-  'name' | 'startDate' | 'endDate' | 'committedPoints' | 'budgetTotal' | 'currency' | 'daysOff'
->;
-
 export const VELOCITY_SPRINTS = 3;
-const FIRST_SPRINT_DAYS = 14;
+const FIRST_SPRINT = { days: 14, points: 20 };
+
+export function velocityOf(sprint: Sprint, { total, remaining }: Pick<Burndown, 'total' | 'remaining'>): Velocity {
+  return { sprintId: sprint.id, name: sprint.name, donePoints: total - remaining, workingDayCount: workingDaysOf(sprint).length };
+}
 
 /** The mean of the recent sprints' points per working day, times this sprint's working days. */
 export function suggestedCommitment(
@@ -72,8 +72,8 @@ interface Precedent {
 /** The next sprint as its Lead most likely wants it: the same rhythm and budget, right after the last one. */
 export function proposeSprint({ previous, velocity, today, workingDays, first }: Precedent): SprintPlan {
   if (!previous) {
-    const dates = sprintDatesFrom(today, FIRST_SPRINT_DAYS, workingDays);
-    return { ...first, ...dates, committedPoints: 0, budgetTotal: '0', daysOff: [] };
+    const dates = sprintDatesFrom(today, FIRST_SPRINT.days, workingDays);
+    return { ...first, ...dates, committedPoints: FIRST_SPRINT.points, budgetTotal: '0', daysOff: [] };
   }
   const wholeWeeks = Math.max(1, Math.round(daysBetween(previous.startDate, previous.endDate) / 7));
   const closedEarly = previous.state === 'closed' && today < previous.endDate;

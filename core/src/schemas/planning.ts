@@ -7,7 +7,6 @@ import { taskSchema } from './tasks';
 export const velocitySchema = z.object({
   sprintId: id,
   name: z.string(),
-  committedPoints: z.number(),
   donePoints: z.number(),
   workingDayCount: z.number(),
 });

@@ -31,21 +31,12 @@ export const sprintSchema = z.object({
 });
 export type Sprint = z.infer<typeof sprintSchema>;
 
-export const newSprintRequest = sprintSchema
-  .pick({
-    projectId: true,
-    name: true,
-    startDate: true,
-    endDate: true,
-    committedPoints: true,
-    budgetTotal: true,
-    currency: true,
-  })
-  .extend({ id: id.optional(), daysOff: sprintSchema.shape.daysOff.default([]) });
+export const sprintPlanSchema = sprintSchema.pick({ name: true, startDate: true, endDate: true, committedPoints: true, budgetTotal: true, currency: true, daysOff: true });
+export type SprintPlan = z.infer<typeof sprintPlanSchema>;
 
-export const sprintChangesSchema = sprintSchema
-  .pick({ name: true, startDate: true, endDate: true, committedPoints: true, budgetTotal: true, currency: true, daysOff: true })
-  .partial();
+export const newSprintRequest = sprintPlanSchema.extend({ id: id.optional(), projectId: id, daysOff: sprintSchema.shape.daysOff.default([]) });
+
+export const sprintChangesSchema = sprintPlanSchema.partial();
 export type SprintChanges = z.infer<typeof sprintChangesSchema>;
 
 export const sprintSummarySchema = sprintSchema.extend({

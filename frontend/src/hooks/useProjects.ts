@@ -11,3 +11,11 @@ export function useProjects(): Read<Page<ProjectSummary>> {
 export function useProject(projectId: string | undefined): ProjectSummary | undefined {
   return useProjects().data?.items.find(({ id }) => id === projectId);
 }
+
+export function useProjectRead(projectId: string): Read<ProjectSummary> {
+  return useRead('GET /projects/:id', { id: projectId }, { fallback: useProject(projectId) });
+}
+
+export function useDeletedProjects(): ProjectSummary[] {
+  return useRead('GET /projects', { archived: true, limit: limits.teamProjects }).data?.items ?? [];
+}

@@ -1,8 +1,7 @@
 import type { MemberContext, TeamScope } from '../../api/context';
 import { conflict, invalid } from '../../api/errors';
-import type { SprintPlan } from '../../rules/planning';
 import { daysOffWithin, sprintLengthProblem } from '../../rules/sprints';
-import type { Sprint, SprintChanges } from '../../schemas/sprints';
+import type { Sprint, SprintChanges, SprintPlan } from '../../schemas/sprints';
 import { definedFields } from '../../store/table';
 import { removeTasks } from '../tasks/removeTasks';
 import { amountIn } from './amounts';

@@ -1,7 +1,6 @@
 import type { TeamScope } from '../../api/context';
 import { limits } from '../../rules/limits';
-import { VELOCITY_SPRINTS } from '../../rules/planning';
-import { workingDaysOf } from '../../rules/workingDays';
+import { VELOCITY_SPRINTS, velocityOf } from '../../rules/planning';
 import type { Planning } from '../../schemas/planning';
 import type { Sprint, SprintSummary } from '../../schemas/sprints';
 import { NEWEST_FIRST } from '../../store/paging';
@@ -34,13 +33,7 @@ export async function readPlanning(scope: TeamScope, projectId: string): Promise
   const limit = limits.pageSize.usual;
 
   return {
-    velocity: recent.map(({ outcome, ...sprint }) => ({
-      sprintId: sprint.id,
-      name: sprint.name,
-      committedPoints: sprint.committedPoints,
-      donePoints: outcome ? outcome.total - outcome.remaining : 0,
-      workingDayCount: workingDaysOf(sprint).length,
-    })),
+    velocity: recent.flatMap(({ outcome, ...sprint }) => (outcome ? [velocityOf(sprint, outcome)] : [])),
     latestSprint: await store.sprints.first({ where: { projectId }, orderBy: LATEST_START_FIRST }),
     uncountedRequests: await store.changeRequests.list({
       where: { projectId, state: 'approved', sprintId: null, decidedAt: { gte: started[0]?.startedAt ?? '' } },

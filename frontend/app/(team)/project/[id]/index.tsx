@@ -1,0 +1,1 @@
+export { ProjectHomeScreen as default } from '@/components/projects/ProjectHomeScreen';

@@ -1,0 +1,1 @@
+export { SprintEditorScreen as default } from '@/components/sprints/SprintEditorScreen';

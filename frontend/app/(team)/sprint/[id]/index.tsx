@@ -1,0 +1,1 @@
+export { SprintScreen as default } from '@/components/sprints/SprintScreen';

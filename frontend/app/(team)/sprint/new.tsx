@@ -1,0 +1,1 @@
+export { NewSprintScreen as default } from '@/components/sprints/NewSprintScreen';

@@ -1,0 +1,1 @@
+export { TeamWorkScreen as default } from '@/components/tasks/TeamWorkScreen';

@@ -1,0 +1,67 @@
+import type { ProjectSummary } from '@cockpit/core/schemas/projects';
+import type { Sprint } from '@cockpit/core/schemas/sprints';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Select } from '@/components/form';
+import { Button, Loaded, Notice, Screen, Spinner } from '@/components/ui';
+import { useMe } from '@/hooks/useMe';
+import { useProjects } from '@/hooks/useProjects';
+import { startSprint } from '@/hooks/useSprintEdits';
+import { useOpenSprints, usePlanning } from '@/hooks/useSprints';
+import { formatDayRange } from '@/lib/format';
+import { links } from '@/lib/links';
+import { NewSprintForm } from './NewSprintForm';
+
+function PlannedOffer({ sprint }: { sprint: Sprint }): ReactElement {
+  const { t } = useTranslation();
+  const { id, name, startDate, endDate } = sprint;
+  const start = (): void => {
+    startSprint(sprint);
+    router.replace(links.board(id));
+  };
+  return (
+    <Notice icon="calendar" text={t('sprints.new.alreadyPlanned', { name, dates: formatDayRange(startDate, endDate) })}>
+      <Button icon="play" title={t('sprints.edits.start', { name })} onPress={start} />
+    </Notice>
+  );
+}
+
+function ForProject({ project }: { project: ProjectSummary }): ReactElement {
+  const planning = usePlanning(project.id);
+  const [next] = useOpenSprints(project.id);
+  return (
+    <>
+      {next && !project.activeSprint && <PlannedOffer sprint={next} />}
+      {planning.status === 'loading' ? <Spinner /> : <NewSprintForm project={project} planning={planning.data} />}
+    </>
+  );
+}
+
+function ChooseProject({ projects }: { projects: ProjectSummary[] }): ReactElement {
+  const { t } = useTranslation();
+  const { projectId } = useLocalSearchParams<{ projectId?: string }>();
+  // Chosen once, so that the form stays put when it creates the first project.
+  const [chosenId, setChosenId] = useState(
+    () => (projects.find(({ id }) => id === projectId) ?? projects.find(({ activeSprint }) => !activeSprint) ?? projects[0])?.id,
+  );
+  const project = projects.find(({ id }) => id === chosenId);
+  if (!project) return <NewSprintForm />;
+  return (
+    <>
+      <Select label={t('projects.one')} options={projects.map(({ id, name }) => ({ value: id, label: name }))} value={project.id} onChange={setChosenId} />
+      <ForProject key={project.id} project={project} />
+    </>
+  );
+}
+
+export function NewSprintScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { isLead } = useMe();
+  const read = useProjects();
+  return (
+    <Screen title={t('sprints.new.title')} parent={links.today}>
+      {isLead ? <Loaded read={read}>{({ items }) => <ChooseProject projects={items} />}</Loaded> : <Notice text={t('sprints.leadOnly')} />}
+    </Screen>
+  );
+}

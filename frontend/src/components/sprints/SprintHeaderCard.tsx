@@ -1,0 +1,44 @@
+import { computePace } from '@cockpit/core/rules/pace';
+import type { SprintView } from '@cockpit/core/schemas/sprintView';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Badge, Button, Card, Column, Meter, Row, Text } from '@/components/ui';
+import { useSprintStage } from '@/hooks/useSprintEdits';
+import { formatDayRange, formatNumber } from '@/lib/format';
+import { openItem } from '@/lib/links';
+import { Figure } from './Figure';
+import { SprintLeadActions } from './SprintLeadActions';
+import { stageBadge } from './stageBadge';
+
+/** A project's active sprint at a glance. */
+export function SprintHeaderCard({ view }: { view: SprintView }): ReactElement {
+  const { t } = useTranslation();
+  const { sprint, burndown } = view;
+  const { remaining, progressPct } = burndown;
+  const { workingDaysLeft } = computePace(view);
+  return (
+    <Card tone="warm">
+      <Row spread top>
+        <Column gap="none" fill>
+          <Text variant="title" level={2}>
+            {sprint.name}
+          </Text>
+          <Text variant="meta">{formatDayRange(sprint.startDate, sprint.endDate)}</Text>
+        </Column>
+        <Badge {...stageBadge(useSprintStage(sprint))} />
+      </Row>
+      <Row top>
+        <Figure value={formatNumber(Math.abs(remaining))} caption={t(remaining < 0 ? 'sprints.figures.beyond' : 'sprints.figures.left', { count: Math.abs(remaining) })} />
+        <Figure value={progressPct === null ? '—' : `${progressPct}%`} caption={t('sprints.figures.done')} />
+        <Figure value={String(workingDaysLeft)} caption={t('sprints.figures.daysLeft', { count: workingDaysLeft })} />
+      </Row>
+      <Meter percent={progressPct ?? 0} label={t('sprints.progress')} />
+      <Row wrap>
+        <Button look="ghost" icon="stats-chart" title={t('sprints.details')} onPress={() => openItem('sprint', sprint.id)} />
+        <Button look="ghost" icon="people" title={t('tasks.team.title')} onPress={() => router.push(`/team-work?projectId=${sprint.projectId}`)} />
+        <SprintLeadActions view={view} />
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,40 @@
+import type { PersonLoad } from '@cockpit/core/schemas/planning';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Avatar, Column, Meter, Row, Text } from '@/components/ui';
+import { useMembers } from '@/hooks/useMembers';
+
+/** Everyone in the team by name and never by points, then the work that nobody in the team has. */
+export function useEveryonesLoad(loads: readonly PersonLoad[]): PersonLoad[] {
+  const members = [...useMembers().current].sort((a, b) => a.displayName.localeCompare(b.displayName));
+  const own = members.map(
+    ({ userId }) => loads.find(({ assigneeId }) => assigneeId === userId) ?? { assigneeId: userId, taskCount: 0, points: 0, donePoints: 0 },
+  );
+  return [...own, ...loads.filter((load) => !own.includes(load))];
+}
+
+interface PersonLoadRowProps {
+  load: PersonLoad;
+  /** Before a sprint starts, the bar is this person's share of these points, in place of their progress. */
+  shareOf?: number;
+}
+
+export function PersonLoadRow({ load, shareOf }: PersonLoadRowProps): ReactElement {
+  const { t } = useTranslation();
+  const { assigneeId, taskCount, points, donePoints } = load;
+  const name = useMembers().nameOf(assigneeId);
+  const isShare = shareOf !== undefined;
+  const figure = isShare ? t('common.points', { count: points }) : t('sprints.pointsDone', { done: donePoints, total: points });
+  return (
+    <Row gap="md">
+      <Avatar name={assigneeId ? name : '–'} size={40} />
+      <Column gap="xs" fill>
+        <Text variant="row" numberOfLines={1}>
+          {name}
+        </Text>
+        <Text variant="meta">{taskCount > 0 ? `${t('tasks.count', { count: taskCount })} · ${figure}` : t('tasks.team.noTasks')}</Text>
+        {points > 0 && <Meter percent={100 * (isShare ? points / shareOf : donePoints / points)} label={`${name}: ${figure}`} tone={isShare ? 'violet' : 'success'} />}
+      </Column>
+    </Row>
+  );
+}

@@ -1,0 +1,57 @@
+import type { TeamWork } from '@cockpit/core/schemas/planning';
+import type { Task } from '@cockpit/core/schemas/tasks';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card, Column, Divider, Loaded, Screen, Text } from '@/components/ui';
+import { useProject } from '@/hooks/useProjects';
+import { useRead } from '@/hooks/useRead';
+import { links } from '@/lib/links';
+import { FewAtATime } from './FewAtATime';
+import { PersonLoadRow, useEveryonesLoad } from './PersonLoadRow';
+import { TaskRow } from './TaskRow';
+
+function TaskGroup({ title, tasks }: { title: string; tasks: Task[] }): ReactElement | null {
+  if (tasks.length === 0) return null;
+  return (
+    <Column gap="sm">
+      <Divider />
+      <Text variant="tag" color="violet">
+        {title}
+      </Text>
+      <FewAtATime items={tasks} atFirst={3}>
+        {(task) => <TaskRow task={task} bare />}
+      </FewAtATime>
+    </Column>
+  );
+}
+
+function People({ work }: { work: TeamWork }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Column>
+      {useEveryonesLoad(work.loads).map((load) => {
+        const isTheirs = ({ assigneeId }: Task): boolean => assigneeId === load.assigneeId;
+        return (
+          <Card key={load.assigneeId}>
+            <PersonLoadRow load={load} />
+            <TaskGroup title={t('tasks.team.now')} tasks={work.current.filter(isTheirs)} />
+            <TaskGroup title={t('tasks.team.lately')} tasks={work.finished.filter(isTheirs)} />
+          </Card>
+        );
+      })}
+    </Column>
+  );
+}
+
+export function TeamWorkScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { projectId } = useLocalSearchParams<{ projectId?: string }>();
+  const project = useProject(projectId);
+  const read = useRead('GET /team-work', { projectId });
+  return (
+    <Screen title={t('tasks.team.title')} subtitle={project?.name ?? t('tasks.team.everyProject')} parent={links.projects} onRefresh={read.refetch}>
+      <Loaded read={read}>{(work) => <People work={work} />}</Loaded>
+    </Screen>
+  );
+}
