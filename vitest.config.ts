@@ -27,7 +27,7 @@ const BUILD_SERVER = 'backend/test/support/buildSetup.ts';
 const suitesByMode: Record<string, TestUserConfig> = {
   postgres: {
     globalSetup: [BUILD_SERVER, 'backend/test/support/postgresSetup.ts'],
-    projects: [apiSuite('postgres'), folderSuite('postgres')],
+    projects: [apiSuite('postgres'), { test: { ...folderSuite('postgres').test, name: 'instances' } }],
   },
   system: { globalSetup: [BUILD_SERVER], projects: [folderSuite('system')] },
   package: { projects: [folderSuite('package', 1_800_000)] },

@@ -19,7 +19,7 @@ const STATEMENTS_KEPT = 500;
 class ImmediateDriver extends SqliteDriver {
   constructor(
     database: SqliteDatabase,
-    private readonly isInPlace: () => boolean,
+    private readonly sqlite: Sqlite.Database,
   ) {
     super({ database });
   }
@@ -29,10 +29,16 @@ class ImmediateDriver extends SqliteDriver {
     settings?: TransactionSettings,
   ): Promise<void> {
     // SQLite would go on accepting writes into a deleted file, and they would vanish with the process.
-    if (!this.isInPlace()) throw databaseOutage(new SetupError('The database file is gone'));
+    if (!this.sqlite.memory && !existsSync(this.sqlite.name))
+      throw databaseOutage(new SetupError('The database file is gone'));
     // A deferred transaction that later needs the write lock fails at once, without waiting for it.
     const begin = settings?.accessMode === 'read only' ? 'begin' : 'begin immediate';
     await connection.executeQuery(CompiledQuery.raw(begin));
+  }
+
+  // A full disk has already rolled the transaction back, and failing to do so again would hide the cause.
+  override async rollbackTransaction(connection: DatabaseConnection): Promise<void> {
+    if (this.sqlite.inTransaction) await super.rollbackTransaction(connection);
   }
 }
 
@@ -60,7 +66,7 @@ export function openSqlite(file: string): Kysely<Schema> {
   };
 
   const dialect = new SqliteDialect({ database });
-  dialect.createDriver = () => new ImmediateDriver(database, () => connection.memory || existsSync(file));
+  dialect.createDriver = () => new ImmediateDriver(database, connection);
   dialect.createAdapter = () => new TransactionalAdapter();
   return new Kysely({ dialect });
 }
