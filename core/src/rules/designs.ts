@@ -1,6 +1,4 @@
 import { tooLarge, type ApiError } from '../api/errors';
-import type { DesignComment } from '../schemas/designs';
-import type { Member } from '../schemas/teams';
 import { limits } from './limits';
 
 export const designLimits = { imagePixels: 50_000_000, pins: 200 } as const;
@@ -9,11 +7,4 @@ export const IMAGE_PATH = '/api/uploads/';
 
 export function imageTooLarge(): ApiError {
   return tooLarge(`This image is over ${limits.imageBytes / 1024 / 1024} MB. Choose a smaller one`, 'file');
-}
-
-export function mayDeletePin(
-  member: Pick<Member, 'userId' | 'role'>,
-  pin: Pick<DesignComment, 'authorId'>,
-): boolean {
-  return member.role === 'lead' || pin.authorId === member.userId;
 }

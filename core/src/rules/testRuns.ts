@@ -5,6 +5,14 @@ import { shorten } from './shorten';
 
 export type RunOutcome = 'running' | 'passed' | 'failed' | 'skipped';
 
+/** One step a line. Blank lines, and the numbers or bullets of a pasted list, are left out. */
+export function readSteps(text: string): string[] {
+  return text
+    .split(/[\r\n]+/)
+    .map((line) => line.trim().replace(/^(\d{1,3}[.)]|[-*•])\s+/, ''))
+    .filter(Boolean);
+}
+
 /** The fields that marking the next step sets. Marking the last one finishes the run. */
 export function markNextStep(
   run: Pick<TestRun, 'steps' | 'results'>,

@@ -2,8 +2,13 @@ import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { isSafeLink } from '../../src/rules/docs';
 import { limits } from '../../src/rules/limits';
-import { bugFromStep, runOutcome } from '../../src/rules/testRuns';
+import { bugFromStep, readSteps, runOutcome } from '../../src/rules/testRuns';
 import { bugFieldsSchema } from '../../src/schemas/qa';
+
+it('reads steps as people type or paste them', () => {
+  const typed = '1. Buy\r\n\r\n  2)\tPay 1.50 \n- Scan\n• Board\n3.5 seconds pass\n';
+  expect(readSteps(typed)).toEqual(['Buy', 'Pay 1.50', 'Scan', 'Board', '3.5 seconds pass']);
+});
 
 it('prefills a bug with the failed step and those that lead to it', () => {
   expect(bugFromStep({ title: 'Boarding', steps: ['Buy', 'Go offline', 'Scan'] }, 2)).toEqual({

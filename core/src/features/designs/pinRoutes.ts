@@ -1,7 +1,8 @@
 import { conflict, forbidden } from '../../api/errors';
 import { route } from '../../api/route';
 import { projectRoom } from '../../ports/events';
-import { designLimits, mayDeletePin } from '../../rules/designs';
+import { canDeleteWriting } from '../../rules/authorship';
+import { designLimits } from '../../rules/designs';
 import { designCommentSchema, newPinRequest } from '../../schemas/designs';
 import { byId } from '../../schemas/fields';
 import { requireInProject } from '../projects/lookup';
@@ -50,7 +51,7 @@ export const pinRoutes = {
     output: null,
     async run(context, { id }) {
       const pin = await requireInProject(context, context.store.pins, id);
-      if (!mayDeletePin(context.member, pin)) {
+      if (!canDeleteWriting(pin, context.member)) {
         throw forbidden('not_author', 'Only its author or a Lead can delete a comment');
       }
       await context.store.pins.remove({ id });

@@ -1,0 +1,1 @@
+export { BugScreen as default } from '@/components/qa/BugScreen';

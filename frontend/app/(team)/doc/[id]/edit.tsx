@@ -1,0 +1,1 @@
+export { EditDocScreen as default } from '@/components/docs/EditDocScreen';

@@ -1,0 +1,1 @@
+export { NewDocScreen as default } from '@/components/docs/NewDocScreen';

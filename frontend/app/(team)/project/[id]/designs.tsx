@@ -1,0 +1,1 @@
+export { DesignRoomScreen as default } from '@/components/designs/DesignRoomScreen';

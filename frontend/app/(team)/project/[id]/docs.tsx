@@ -1,0 +1,1 @@
+export { DocsHubScreen as default } from '@/components/docs/DocsHubScreen';

@@ -1,0 +1,1 @@
+export { QaScreen as default } from '@/components/qa/QaScreen';

@@ -1,0 +1,1 @@
+export { TestCaseScreen as default } from '@/components/qa/TestCaseScreen';
