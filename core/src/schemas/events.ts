@@ -18,6 +18,9 @@ export const sprintEventSchema = z.object({
 });
 export type SprintEvent = z.infer<typeof sprintEventSchema>;
 
+export const agendaEventSchema = sprintEventSchema.extend({ sprintName: z.string() });
+export type AgendaEvent = z.infer<typeof agendaEventSchema>;
+
 export const eventPlanSchema = sprintEventSchema.pick({
   kind: true,
   title: true,

@@ -13,7 +13,7 @@ function printable(text: string): string {
 /** An iCalendar file. An event keeps its UID and raises its SEQUENCE, which tells a calendar to replace its copy. */
 export function writeCalendarFile(events: readonly DescribedEvent[], now: Instant): string {
   const calendar = ical({
-    prodId: { company: 'Sprint Planning Cockpit', product: 'Agenda' },
+    prodId: { company: 'Sprint Cockpit', product: 'Agenda' },
     method: ICalCalendarMethod.PUBLISH,
     events: events.map((event) => ({
       id: event.id,

@@ -3,7 +3,7 @@ import { ApiError, conflict } from '../../api/errors';
 import { route } from '../../api/route';
 import { eventEdit, scheduledEvent } from '../../rules/events';
 import { limits } from '../../rules/limits';
-import { eventPlanSchema, newEventRequest, sprintEventSchema } from '../../schemas/events';
+import { agendaEventSchema, eventPlanSchema, newEventRequest, sprintEventSchema } from '../../schemas/events';
 import { byId, id } from '../../schemas/fields';
 import { pageOf, pageRequest } from '../../schemas/pages';
 import { listPage } from '../../store/paging';
@@ -15,23 +15,34 @@ export const eventRoutes = {
     summary: 'The agenda: every review and demo that has not ended, soonest first',
     access: 'member',
     input: pageRequest,
-    output: pageOf(sprintEventSchema),
-    run: async (context, request) =>
-      listPage(
-        context.store.events,
+    output: pageOf(agendaEventSchema),
+    async run(context, request) {
+      const { store, now } = context;
+      const where = {
+        endsAt: { gt: now },
+        cancelledAt: null,
+        projectId: { in: await openProjectIds(context) },
+      };
+      const page = await listPage(
+        store.events,
         {
-          where: {
-            endsAt: { gt: context.now },
-            cancelledAt: null,
-            projectId: { in: await openProjectIds(context) },
-          },
+          where,
           orderBy: [
             ['startsAt', 'asc'],
             ['seq', 'asc'],
           ],
         },
         request,
-      ),
+      );
+      const sprints = await store.sprints.pick(['id', 'name'], {
+        where: { id: { in: page.items.map(({ sprintId }) => sprintId) } },
+      });
+      const names = new Map(sprints.map((sprint) => [sprint.id, sprint.name]));
+      return {
+        ...page,
+        items: page.items.map((event) => ({ ...event, sprintName: names.get(event.sprintId) ?? '' })),
+      };
+    },
   }),
 
   'POST /events/lookup': route({

@@ -1,5 +1,12 @@
 import type { ProjectionsFor, Viewer } from '../../offline/projection';
-import { applyToList, applyToPage, applyToRow, oldestFirst, type RowChange } from '../../offline/rowChanges';
+import {
+  applyToList,
+  applyToPage,
+  applyToRow,
+  changesTo,
+  oldestFirst,
+  type RowChange,
+} from '../../offline/rowChanges';
 import { emptyTally, newestBuilds, tallyPath } from '../../rules/releaseReadiness';
 import { compareReleases } from '../../rules/releases';
 import type { ReleasePath, ReleaseTally, ReleaseView } from '../../schemas/releases';
@@ -61,6 +68,13 @@ export const releaseProjections: ProjectionsFor<typeof releaseRoutes> = {
   },
   'GET /releases/:id': {
     tables: pathTables,
+    seed(changes, { id }) {
+      const creation = changesTo(changes, 'releases').find(
+        ({ kind, row }) => kind === 'create' && row.id === id,
+      );
+      const path = { docs: [], designs: [], changeRequests: [], tasks: [], builds: [], bugs: [] };
+      return creation && { ...creation.row, tally: emptyTally, path };
+    },
     apply: (view, changes, _input, viewer) => applyToReleaseView(view, changes, viewer),
   },
   'GET /next-release': {

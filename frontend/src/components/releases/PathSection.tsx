@@ -1,0 +1,127 @@
+import { openGates, releaseGates } from '@cockpit/core/rules/releaseReadiness';
+import type { ReleaseView } from '@cockpit/core/schemas/releases';
+import { router } from 'expo-router';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button, Card, Column, Icon, ListRow, Section, Text, type IconName } from '@/components/ui';
+import { useProject } from '@/hooks/useProjects';
+import { t } from '@/lib/i18n';
+import { links, openItem } from '@/lib/links';
+import { space, type Tone } from '@/theme';
+import { pathItems, type PathItem, type PathStep } from './pathItems';
+import { RailRow } from './Rail';
+import { holdUpText, progressText } from './releaseText';
+import { TieTasksSheet } from './TieTasksSheet';
+
+const SHOWN_AT_FIRST = 4;
+const steps: PathStep[] = ['idea', ...releaseGates];
+
+const standingLooks: Record<PathItem['standing'], { name: IconName; color: Tone }> = {
+  holding: { name: 'time', color: 'warning' },
+  done: { name: 'checkmark-circle', color: 'success' },
+  aside: { name: 'remove-circle-outline', color: 'muted' },
+};
+
+function verdictOf(
+  step: PathStep,
+  { tally }: ReleaseView,
+  count: number,
+): { tone: Tone; node: IconName; text: string } {
+  if (step === 'idea') return { tone: 'violet', node: 'bulb', text: t('releases.path.ideas', { count }) };
+  const progress = step === 'work' ? [progressText(tally)] : [];
+  if (openGates(tally).includes(step)) {
+    return { tone: 'warning', node: 'hourglass', text: [...progress, holdUpText(step, tally)].join(' · ') };
+  }
+  return {
+    tone: 'success',
+    node: 'checkmark',
+    text: step === 'work' ? progressText(tally) : t(`releases.path.clear.${step}`),
+  };
+}
+
+function Step({
+  step,
+  release,
+  action,
+}: {
+  step: PathStep;
+  release: ReleaseView;
+  action?: ReactNode;
+}): ReactElement {
+  const [showsAll, setShowsAll] = useState(false);
+  const items = pathItems(step, release.path);
+  const { tone, node, text } = verdictOf(step, release, items.length);
+  const shown = showsAll ? items : items.slice(0, SHOWN_AT_FIRST);
+  return (
+    <RailRow tone={tone} node={node} isFirst={step === steps[0]} isLast={step === steps.at(-1)}>
+      <Column gap="sm">
+        <Column gap="none">
+          <Text variant="title" level={3}>
+            {t(`releases.path.step.${step}`)}
+          </Text>
+          <Text color={tone === 'warning' ? 'warning' : 'muted'}>{text}</Text>
+        </Column>
+        {items.length > 0 && (
+          <Card style={styles.items}>
+            {shown.map(({ type, id, title, detail, standing, icon }) => (
+              <ListRow
+                key={id}
+                bare
+                title={title}
+                subtitle={detail}
+                leading={icon ? <Icon name={icon} /> : <Icon {...standingLooks[standing]} />}
+                onPress={() => openItem(type, id)}
+              />
+            ))}
+            {shown.length < items.length && (
+              <Button
+                look="quiet"
+                title={t('releases.showAll', { count: items.length })}
+                onPress={() => setShowsAll(true)}
+              />
+            )}
+          </Card>
+        )}
+        {action}
+      </Column>
+    </RailRow>
+  );
+}
+
+/** The way from idea to release, step by step, with what holds each step up. */
+export function PathSection({ release }: { release: ReleaseView }): ReactElement {
+  const sprint = useProject(release.projectId)?.activeSprint;
+  const [isTying, setTying] = useState(false);
+  const actions: Partial<Record<PathStep, ReactNode>> = {
+    work: sprint && (
+      <Button look="ghost" icon="link" title={t('releases.tie.action')} onPress={() => setTying(true)} />
+    ),
+    builds: release.tally.platforms === 0 && (
+      <Button
+        look="ghost"
+        icon="cube"
+        title={t('releases.path.openBuilds')}
+        onPress={() => router.push(links.room(release.projectId, 'builds'))}
+      />
+    ),
+  };
+  return (
+    <Section title={t('releases.path.title')} icon="git-commit">
+      {steps.map((step) => (
+        <Step
+          key={step}
+          step={step}
+          release={release}
+          action={release.state !== 'shipped' && actions[step]}
+        />
+      ))}
+      {isTying && sprint && (
+        <TieTasksSheet release={release} sprint={sprint} onClose={() => setTying(false)} />
+      )}
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  items: { paddingHorizontal: space.md, paddingVertical: space.sm, gap: space.xs },
+});

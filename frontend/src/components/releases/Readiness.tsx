@@ -1,0 +1,79 @@
+import { openGates, releaseGates, releaseProgressPct } from '@cockpit/core/rules/releaseReadiness';
+import type { ReleaseTally, TimelineEntry } from '@cockpit/core/schemas/releases';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Column, Icon, Meter, Row, Text } from '@/components/ui';
+import { colors, radius, space, tints } from '@/theme';
+import { progressText, stateLooks } from './releaseText';
+
+export function ReleaseProgress({
+  release: { tally, version, state },
+}: {
+  release: TimelineEntry;
+}): ReactElement {
+  const { t } = useTranslation();
+  const percent = releaseProgressPct(tally);
+  return (
+    <Column gap="xs">
+      {percent !== null && (
+        <Meter
+          percent={percent}
+          tone={stateLooks[state].tone}
+          label={t('releases.progress.label', { version })}
+        />
+      )}
+      <Row spread>
+        <Text variant="meta">{progressText(tally)}</Text>
+        {percent !== null && (
+          <Text variant="tag" color="body">
+            {percent}%
+          </Text>
+        )}
+      </Row>
+    </Column>
+  );
+}
+
+/** The four gates in a row, each clear or open. */
+export function GateStrip({ tally }: { tally: ReleaseTally }): ReactElement {
+  const { t } = useTranslation();
+  const open = openGates(tally);
+  return (
+    <Row gap="xs">
+      {releaseGates.map((gate) => {
+        const isOpen = open.includes(gate);
+        const name = t(`releases.gate.${gate}`);
+        return (
+          <View
+            key={gate}
+            role="img"
+            aria-label={t(isOpen ? 'releases.gateOpen' : 'releases.gateClear', { gate: name })}
+            style={[styles.gate, !isOpen && styles.clear]}
+          >
+            <Icon
+              name={isOpen ? 'time' : 'checkmark-circle'}
+              size={16}
+              color={isOpen ? 'warning' : 'success'}
+            />
+            <Text variant="meta" color="body" numberOfLines={1}>
+              {name}
+            </Text>
+          </View>
+        );
+      })}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  gate: {
+    flex: 1,
+    alignItems: 'center',
+    gap: 2,
+    paddingVertical: space.sm,
+    borderRadius: radius.control,
+    backgroundColor: colors.track,
+  },
+  clear: { backgroundColor: tints.success.fill },
+});

@@ -1,0 +1,68 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card, Column, Loaded, Screen, SideBySide } from '@/components/ui';
+import { useIsWide } from '@/hooks/useIsWide';
+import { useMe } from '@/hooks/useMe';
+import { useProject } from '@/hooks/useProjects';
+import { useRelease } from '@/hooks/useReleases';
+import { links } from '@/lib/links';
+import { NotesSection } from './NotesSection';
+import { PathSection } from './PathSection';
+import { ReleaseSheet } from './ReleaseSheet';
+import { ReleaseSummary } from './ReleaseSummary';
+import { StateControls } from './StateControls';
+
+export function ReleaseScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { isLead } = useMe();
+  const isWide = useIsWide();
+  const read = useRelease(id);
+  const known = read.data;
+  const project = useProject(known?.projectId);
+  const [isEditing, setEditing] = useState(false);
+
+  return (
+    <Screen
+      wide
+      title={known ? t('releases.named', { version: known.version }) : t('releases.one')}
+      subtitle={project?.name}
+      parent={known ? links.room(known.projectId, 'releases') : links.projects}
+      actions={[
+        isLead &&
+          known && {
+            icon: 'create-outline',
+            label: t('releases.form.edit'),
+            onPress: () => setEditing(true),
+          },
+      ]}
+      onRefresh={read.refetch}
+    >
+      <Loaded read={read}>
+        {(release) => (
+          <>
+            <SideBySide>
+              <Column gap="xxl">
+                <Card tone={release.state === 'shipped' ? 'success' : 'warm'}>
+                  <ReleaseSummary release={release} />
+                  {isLead && <StateControls release={release} />}
+                </Card>
+                {isWide && <NotesSection release={release} />}
+              </Column>
+              <PathSection release={release} />
+            </SideBySide>
+            {!isWide && <NotesSection release={release} />}
+            {isEditing && (
+              <ReleaseSheet
+                projectId={release.projectId}
+                release={release}
+                onClose={() => setEditing(false)}
+              />
+            )}
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}
