@@ -22,7 +22,7 @@ export function ProviderButtons({ signIn: { serverUrl, ways, attempt } }: { sign
   async function start(provider: ProviderName): Promise<void> {
     // Asking again keeps an unreachable server from showing as the browser's error page.
     if (!(await signedOutApi(serverUrl).request('GET /auth/ways', {}))[provider]) {
-      throw new ExplainedError(t('account.provider.notSetUp', { name: providerLabels[provider] }));
+      throw new ExplainedError(t('account.provider.askOperator', { name: providerLabels[provider] }));
     }
     const answer = await openProvider(serverUrl, { provider, returnTo: useAccount.getState().returnTo });
     if (answer) router.setParams(answer);
@@ -58,7 +58,6 @@ export function ProviderButtons({ signIn: { serverUrl, ways, attempt } }: { sign
             title={t(isOff ? 'account.provider.notSetUp' : 'account.provider.start', {
               name: providerLabels[provider],
             })}
-            disabled={isOff}
             onPress={() => run(() => start(provider))}
           />
         );

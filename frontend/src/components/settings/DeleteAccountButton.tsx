@@ -38,13 +38,13 @@ function DeleteAccountSheet({ onClose }: { onClose(): void }): ReactElement {
   );
 }
 
-export function DeleteAccountButton(): ReactElement | null {
+export function DeleteAccountButton({ look = 'danger' }: { look?: 'danger' | 'quiet' }): ReactElement | null {
   const { t } = useTranslation();
   const [isOpen, setOpen] = useState(false);
   if (useWorkspace().demo) return null;
   return (
     <>
-      <Button look="danger" icon="trash" title={t('settings.delete.action')} onPress={() => setOpen(true)} />
+      <Button look={look} icon="trash" title={t('settings.delete.action')} onPress={() => setOpen(true)} />
       {isOpen && <DeleteAccountSheet onClose={() => setOpen(false)} />}
     </>
   );

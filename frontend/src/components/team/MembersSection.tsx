@@ -39,7 +39,7 @@ export function MembersSection(): ReactElement {
       )}
       {current.length > 0 && (
         <Card>
-          <Column>
+          <Column gap="lg">
             {current.map((member) => (
               <MemberRow key={member.id} member={member} onOpen={() => setOpened(member)} />
             ))}

@@ -105,7 +105,7 @@ function TeamSetup(): ReactElement {
           </Text>
         )}
         <SignOutButton />
-        <DeleteAccountButton />
+        <DeleteAccountButton look="quiet" />
       </Column>
     </WelcomeFrame>
   );
