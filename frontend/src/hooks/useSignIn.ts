@@ -1,7 +1,7 @@
 import { ApiError } from '@cockpit/core/api/errors';
 import type { SignedIn, SignInAnswer, SignInWays } from '@cockpit/core/schemas/accounts';
 import { useQuery } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { createApi, type Api } from '@/lib/api';
 import { t } from '@/lib/i18n';
 import { beginSession, signedOutApi } from '@/lib/session';
@@ -55,18 +55,21 @@ export function useSignIn(serverUrl: string): SignIn {
     retry: false,
   });
 
-  const attempt: SignIn['attempt'] = async (request, { newPassword, ...proofs } = {}) => {
-    await sendOwedLogouts(serverUrl);
-    try {
-      const answer = await request.send(signedOutApi(serverUrl), proofs);
-      if ('codeSentTo' in answer) return setChallenge({ ...request, ...answer });
-      if (newPassword) await setNewPassword(serverUrl, answer, newPassword);
-      await beginSession(serverUrl, answer);
-    } catch (error) {
-      if (!(error instanceof ApiError) || error.code !== 'password_needed') throw error;
-      setChallenge({ ...request, passwordReason: error.message });
-    }
-  };
+  const attempt = useCallback<SignIn['attempt']>(
+    async (request, { newPassword, ...proofs } = {}) => {
+      await sendOwedLogouts(serverUrl);
+      try {
+        const answer = await request.send(signedOutApi(serverUrl), proofs);
+        if ('codeSentTo' in answer) return setChallenge({ ...request, ...answer });
+        if (newPassword) await setNewPassword(serverUrl, answer, newPassword);
+        await beginSession(serverUrl, answer);
+      } catch (error) {
+        if (!(error instanceof ApiError) || error.code !== 'password_needed') throw error;
+        setChallenge({ ...request, passwordReason: error.message });
+      }
+    },
+    [serverUrl],
+  );
 
   return { serverUrl, ways, challenge, attempt, cancel: () => setChallenge(null) };
 }

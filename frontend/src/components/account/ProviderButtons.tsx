@@ -1,6 +1,6 @@
 import { providerLabels, providerNames, type ProviderName } from '@cockpit/core/rules/signIn';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Column, Notice, Spinner } from '@/components/ui';
 import { useAction } from '@/hooks/useAction';
@@ -28,21 +28,21 @@ export function ProviderButtons({ signIn: { serverUrl, ways, attempt } }: { sign
     if (answer) router.setParams(answer);
   }
 
-  const finish = useEffectEvent(async (answeredState: string) => {
-    const asked = await takeProviderAttempt(answeredState);
-    if (!asked) return;
-    const { provider, verifier, returnTo } = asked;
-    useAccount.setState({ returnTo });
-    if (error === 'access_denied') return;
-    if (!ticket) throw new ExplainedError(t('account.provider.failed', { name: providerLabels[provider] }));
-    await attempt({
-      purpose: 'signIn',
-      send: (api, proofs) => api.request(`POST /auth/${provider}`, { ticket, verifier, ...proofs }),
-    });
-  });
   useEffect(() => {
+    async function finish(answeredState: string): Promise<void> {
+      const asked = await takeProviderAttempt(answeredState);
+      if (!asked) return;
+      const { provider, verifier, returnTo } = asked;
+      useAccount.setState({ returnTo });
+      if (error === 'access_denied') return;
+      if (!ticket) throw new ExplainedError(t('account.provider.failed', { name: providerLabels[provider] }));
+      await attempt({
+        purpose: 'signIn',
+        send: (api, proofs) => api.request(`POST /auth/${provider}`, { ticket, verifier, ...proofs }),
+      });
+    }
     if (state) void run(() => finish(state));
-  }, [state, run]);
+  }, [state, ticket, error, attempt, run, t]);
 
   if (isBusy) return <Spinner />;
   return (

@@ -3,16 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { Button, Column, Notice } from '@/components/ui';
 import { useAction } from '@/hooks/useAction';
 import { useWorkspace } from '@/hooks/useWorkspace';
-import { endSession } from '@/lib/session';
+import { endSession, unsentCount } from '@/lib/session';
 import { askToConfirm } from '@/services/confirm';
 
 export function SignOutButton(): ReactElement {
   const { t } = useTranslation();
-  const { queue, demo } = useWorkspace();
+  const workspace = useWorkspace();
   const { run, problem } = useAction();
 
   async function signOut(): Promise<void> {
-    const count = queue.store.getState().edits.length;
+    const count = unsentCount(workspace);
     const question = {
       title: t('account.signOut.title'),
       message: t('account.signOut.unsent', { count }),
@@ -28,7 +28,7 @@ export function SignOutButton(): ReactElement {
       <Button
         look="ghost"
         icon="log-out"
-        title={t(demo ? 'account.signOut.demo' : 'account.signOut.action')}
+        title={t(workspace.demo ? 'account.signOut.demo' : 'account.signOut.action')}
         onPress={() => run(signOut)}
       />
     </Column>

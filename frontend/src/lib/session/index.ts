@@ -7,6 +7,7 @@ import { currentWorkspace, useAccount } from '@/store/account';
 import { createApi, type Api } from '../api';
 import { memoryStorage } from '../deviceStorage';
 import { storageKeys } from '../storageKeys';
+import { uploadLaneOf } from '../uploads';
 import { openWorkspace, type Workspace, type WorkspaceOptions } from '../workspace';
 import { forgetLogout, oweLogout, sendOwedLogouts } from './owedLogouts';
 import { dropCacheOnLeaving, dropStoredCache } from './teamCache';
@@ -39,7 +40,10 @@ async function leave(workspace: Workspace, { hasExpired }: { hasExpired: boolean
     await Promise.all([AsyncStorage.removeItem(storageKeys.account), tokenStorage.clear()]);
   }
   await dropStoredCache(workspace);
-  if (!hasExpired) await workspace.shelf.clear();
+  if (hasExpired) return;
+  const lane = uploadLaneOf(workspace);
+  for (const { design } of lane.store.getState().uploads) await lane.discard(design.id);
+  await workspace.shelf.clear();
 }
 
 export function signedOutApi(serverUrl: string): Api {
@@ -91,6 +95,13 @@ export async function beginDemo(): Promise<void> {
   const { token, user } = demo.standIn.signedIn;
   useAccount.setState({ returnTo: null });
   await enter({ serverUrl: '', userId: user.id, token, storage: memoryStorage(), demo });
+}
+
+/** The edits and uploads that signing out would lose. */
+export function unsentCount(workspace: Workspace): number {
+  return (
+    workspace.queue.store.getState().edits.length + uploadLaneOf(workspace).store.getState().uploads.length
+  );
 }
 
 /** Wipes the device at once, offline too. The server hears of it as soon as it can be reached. */
