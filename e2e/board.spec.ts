@@ -28,6 +28,7 @@ test('a member adds, finds and moves tasks, and the Lead sees it', async ({ serv
   await page.getByRole('checkbox', { name: 'Mine' }).click();
 
   await page.getByRole('button', { name: 'Start Seat map' }).click();
+  await checkScreen(page, 'board-moved');
   await page.getByLabel('Search tasks').fill('app 1');
   await page.getByRole('button', { name: 'Finish Seat map' }).click();
   await expect(leadPage.getByRole('group', { name: 'Done' }).getByText('Seat map')).toBeVisible();

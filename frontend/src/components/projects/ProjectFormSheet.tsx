@@ -1,14 +1,15 @@
-import { suggestProjectKey } from '@cockpit/core/rules/projects';
 import { projectSchema, type Project } from '@cockpit/core/schemas/projects';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormSheet, TextField } from '@/components/form';
+import { FormSheet } from '@/components/form';
 import { Button } from '@/components/ui';
 import { useEditForm } from '@/hooks/useEditForm';
 import { useMe } from '@/hooks/useMe';
 import { changeProject, createProject, deleteProject } from '@/hooks/useProjectEdits';
 import { links, openItem } from '@/lib/links';
+import { ProjectFields } from './ProjectFields';
 
 const schema = projectSchema.pick({ name: true, key: true });
 
@@ -26,13 +27,6 @@ export function ProjectFormSheet({ project, onClose }: { project?: Project; onCl
     },
   });
 
-  function typeName(name: string): void {
-    const isSuggested = !project && form.getValues('key') === suggestProjectKey(form.getValues('name'));
-    const options = { shouldDirty: true, shouldValidate: form.formState.isSubmitted };
-    form.setValue('name', name, options);
-    if (isSuggested) form.setValue('key', suggestProjectKey(name), options);
-  }
-
   async function remove(doomed: Project): Promise<void> {
     if (await deleteProject(doomed)) router.dismissTo(links.projects);
   }
@@ -43,10 +37,20 @@ export function ProjectFormSheet({ project, onClose }: { project?: Project; onCl
       title={t(project ? 'projects.edit' : 'projects.new')}
       submitLabel={t(project ? 'common.save' : 'projects.create')}
       onClose={onClose}
-      otherActions={project && <Button look="danger" icon="trash" title={t('projects.delete.action')} onPress={() => remove(project)} />}
+      otherActions={
+        project && (
+          <Button
+            look="danger"
+            icon="trash"
+            title={t('projects.delete.action')}
+            onPress={() => remove(project)}
+          />
+        )
+      }
     >
-      <TextField form={form} name="name" label={t('projects.fields.name')} autoFocus={!project} onChangeText={typeName} onSubmitEditing={form.submit} />
-      <TextField form={form} name="key" label={t('projects.fields.key')} hint={t('projects.fields.keyHint')} autoCapitalize="characters" autoCorrect={false} onSubmitEditing={form.submit} />
+      <FormProvider {...form}>
+        <ProjectFields nameField="name" isNew={!project} onSubmit={form.submit} />
+      </FormProvider>
     </FormSheet>
   );
 }

@@ -4,11 +4,12 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SprintHeaderCard } from '@/components/sprints/SprintHeaderCard';
 import { SprintListSection } from '@/components/sprints/SprintListSection';
+import { StageNotice } from '@/components/sprints/StageNotice';
 import { SprintTasksSection } from '@/components/tasks/SprintTasksSection';
 import { Column, EmptyState, Loaded, Screen, SideBySide } from '@/components/ui';
 import { useMe } from '@/hooks/useMe';
 import { useProjectRead } from '@/hooks/useProjects';
-import { useSprintView } from '@/hooks/useSprints';
+import { useOpenSprints, useSprintView } from '@/hooks/useSprints';
 import { links } from '@/lib/links';
 import { ProjectFormSheet } from './ProjectFormSheet';
 import { WorkflowSection } from './WorkflowSection';
@@ -17,9 +18,13 @@ function ProjectHome({ project: { id, activeSprint } }: { project: ProjectSummar
   const { t } = useTranslation();
   const { isLead } = useMe();
   const read = useSprintView(activeSprint?.id);
+  const openSprints = useOpenSprints(id);
   return (
     <SideBySide>
       <Column gap="xxl">
+        {openSprints.map((sprint) => (
+          <StageNotice key={sprint.id} sprint={sprint} />
+        ))}
         {activeSprint ? (
           <Loaded read={read}>{(view) => <SprintHeaderCard view={view} />}</Loaded>
         ) : (
@@ -56,7 +61,11 @@ export function ProjectHomeScreen(): ReactElement {
       onRefresh={read.refetch}
       actions={
         project && [
-          { icon: 'chatbubbles', label: t('projects.thread'), onPress: () => router.push(links.room(id, 'thread')) },
+          {
+            icon: 'chatbubbles',
+            label: t('projects.thread'),
+            onPress: () => router.push(links.room(id, 'thread')),
+          },
           isLead && { icon: 'settings', label: t('projects.edit'), onPress: () => setEditing(true) },
         ]
       }

@@ -1,5 +1,4 @@
 import { VELOCITY_SPRINTS, velocityOf } from '@cockpit/core/rules/planning';
-import { sumPoints } from '@cockpit/core/rules/tasks';
 import type { Velocity } from '@cockpit/core/schemas/planning';
 import type { SprintView } from '@cockpit/core/schemas/sprintView';
 import { router } from 'expo-router';
@@ -32,16 +31,32 @@ function Outcome({ view: { tasks, burndown } }: { view: SprintView }): ReactElem
   const unfinished = tasks.filter(({ status }) => status !== 'done');
   return (
     <Card tone="warm">
-      <Row top>
-        <Figure value={String(burndown.total - burndown.remaining)} caption={t('sprints.close.doneOf', { count: burndown.total })} />
-        <Figure value={String(tasks.length - unfinished.length)} caption={t('sprints.close.tasksDone', { count: tasks.length - unfinished.length })} />
-        <Figure value={String(unfinished.length)} caption={t('sprints.close.unfinished', { count: sumPoints(unfinished) })} />
+      <Row top gap="lg">
+        <Figure
+          value={String(burndown.total - burndown.remaining)}
+          caption={t('sprints.close.doneOf', { count: burndown.total })}
+        />
+        <Figure
+          value={String(tasks.length - unfinished.length)}
+          caption={t('sprints.close.tasksDone', { count: tasks.length - unfinished.length })}
+        />
+        <Figure
+          value={String(unfinished.length)}
+          caption={t('sprints.figures.unfinished', { count: unfinished.length })}
+        />
       </Row>
+      {unfinished.length > 0 && (
+        <Text variant="tag" color="violet">
+          {t('sprints.recap.unfinished')}
+        </Text>
+      )}
       <FewAtATime items={unfinished} atFirst={3}>
         {({ title, points }) => (
           <Row spread>
             <Text numberOfLines={1}>{title}</Text>
-            <Text variant="meta" style={styles.points}>{t('common.points', { count: points })}</Text>
+            <Text variant="meta" style={styles.points}>
+              {t('common.points', { count: points })}
+            </Text>
           </Row>
         )}
       </FewAtATime>
@@ -49,7 +64,11 @@ function Outcome({ view: { tasks, burndown } }: { view: SprintView }): ReactElem
   );
 }
 
-function CloseForm({ view, earlier, onClose }: CloseSprintSheetProps & { earlier: Velocity[] }): ReactElement {
+function CloseForm({
+  view,
+  earlier,
+  onClose,
+}: CloseSprintSheetProps & { earlier: Velocity[] }): ReactElement {
   const { t } = useTranslation();
   const { team } = useMe();
   const { sprint, tasks, burndown } = view;
@@ -64,7 +83,10 @@ function CloseForm({ view, earlier, onClose }: CloseSprintSheetProps & { earlier
     schema: planFormSchema,
     defaults: prefilledPlan(team, { ...sprint, state: 'closed' }, velocity),
     async save(plan) {
-      const next = destination === NEW_SPRINT ? await createSprint(team, sprint.projectId, plan) : planned.find(({ id }) => id === destination);
+      const next =
+        destination === NEW_SPRINT
+          ? await createSprint(team, sprint.projectId, plan)
+          : planned.find(({ id }) => id === destination);
       // If the close is refused, a second try must not plan the sprint again.
       if (next) setChosen(next.id);
       await closeSprint(sprint, next?.id ?? null);
@@ -86,9 +108,18 @@ function CloseForm({ view, earlier, onClose }: CloseSprintSheetProps & { earlier
   }
 
   return (
-    <FormSheet form={form} title={t('sprints.edits.close', { name: sprint.name })} subtitle={t('sprints.close.effect')} submitLabel={t('sprints.close.action')} onClose={onClose}>
+    <FormSheet
+      form={form}
+      title={t('sprints.edits.close', { name: sprint.name })}
+      subtitle={t('sprints.close.effect')}
+      submitLabel={t('sprints.close.action')}
+      onClose={onClose}
+    >
       <Outcome view={view} />
-      <Field label={label} hint={hasUnfinished && destination === NOWHERE ? t('sprints.close.leaveHint') : undefined}>
+      <Field
+        label={label}
+        hint={hasUnfinished && destination === NOWHERE ? t('sprints.close.leaveHint') : undefined}
+      >
         <Chips label={label} options={options} value={destination} onChange={choose} />
       </Field>
       {destination === NEW_SPRINT && (
@@ -96,7 +127,9 @@ function CloseForm({ view, earlier, onClose }: CloseSprintSheetProps & { earlier
           <SprintFields workingDays={team.workingDays} velocity={velocity} />
         </FormProvider>
       )}
-      {destination !== NOWHERE && <Toggle label={t('sprints.close.startNext')} value={startsNext} onChange={setStartsNext} />}
+      {destination !== NOWHERE && (
+        <Toggle label={t('sprints.close.startNext')} value={startsNext} onChange={setStartsNext} />
+      )}
     </FormSheet>
   );
 }
@@ -104,7 +137,8 @@ function CloseForm({ view, earlier, onClose }: CloseSprintSheetProps & { earlier
 export function CloseSprintSheet({ view, onClose }: CloseSprintSheetProps): ReactElement {
   const { t } = useTranslation();
   const planning = usePlanning(view.sprint.projectId);
-  if (planning.status !== 'loading') return <CloseForm view={view} earlier={planning.data?.velocity ?? []} onClose={onClose} />;
+  if (planning.status !== 'loading')
+    return <CloseForm view={view} earlier={planning.data?.velocity ?? []} onClose={onClose} />;
   return (
     <Sheet title={t('sprints.edits.close', { name: view.sprint.name })} onClose={onClose}>
       <Spinner />

@@ -7,7 +7,17 @@ import { BurndownCard } from '@/components/burndown/BurndownCard';
 import { ExportButtons } from '@/components/imports/ExportButtons';
 import { SprintSpendSection } from '@/components/spend/SprintSpendSection';
 import { FewAtATime } from '@/components/tasks/FewAtATime';
-import { Button, Card, Column, ListRow, Row, Section, SideBySide, Text, type IconName } from '@/components/ui';
+import {
+  Button,
+  Card,
+  Column,
+  ListRow,
+  Row,
+  Section,
+  SideBySide,
+  Text,
+  type IconName,
+} from '@/components/ui';
 import { useMembers } from '@/hooks/useMembers';
 import { useProject } from '@/hooks/useProjects';
 import { useOpenSprints } from '@/hooks/useSprints';
@@ -26,7 +36,13 @@ interface RememberedTasksProps {
   tasks: RememberedTask[];
 }
 
-function RememberedTasks({ title, icon, note, projectKey, tasks }: RememberedTasksProps): ReactElement | null {
+function RememberedTasks({
+  title,
+  icon,
+  note,
+  projectKey,
+  tasks,
+}: RememberedTasksProps): ReactElement | null {
   const { t } = useTranslation();
   const { nameOf } = useMembers();
   if (tasks.length === 0) return null;
@@ -39,7 +55,11 @@ function RememberedTasks({ title, icon, note, projectKey, tasks }: RememberedTas
             <ListRow
               bare
               title={task.title}
-              subtitle={[taskKey(projectKey, task), t('common.points', { count: task.points }), nameOf(task.assigneeId)].join(' · ')}
+              subtitle={[
+                taskKey(projectKey, task),
+                t('common.points', { count: task.points }),
+                nameOf(task.assigneeId),
+              ].join(' · ')}
               onPress={() => openItem('task', task.id)}
             />
           )}
@@ -49,7 +69,13 @@ function RememberedTasks({ title, icon, note, projectKey, tasks }: RememberedTas
   );
 }
 
-export function ClosedSprint({ view, snapshot }: { view: SprintView; snapshot: SprintSnapshot }): ReactElement {
+export function ClosedSprint({
+  view,
+  snapshot,
+}: {
+  view: SprintView;
+  snapshot: SprintSnapshot;
+}): ReactElement {
   const { t } = useTranslation();
   const { sprint, tasks, burndown } = view;
   const project = useProject(sprint.projectId);
@@ -61,12 +87,29 @@ export function ClosedSprint({ view, snapshot }: { view: SprintView; snapshot: S
     <SideBySide>
       <Column gap="xxl">
         <Card tone="warm">
-          <Row top>
-            <Figure value={String(burndown.total - burndown.remaining)} caption={t('sprints.close.doneOf', { count: burndown.total })} />
-            <Figure value={burndown.progressPct === null ? '—' : `${burndown.progressPct}%`} caption={t('sprints.figures.done')} />
-            <Figure value={String(snapshot.unfinished.length)} caption={t(wasCarried ? 'sprints.figures.carried' : 'sprints.figures.unfinished', { count: snapshot.unfinished.length })} />
+          <Row top gap="lg">
+            <Figure
+              value={String(burndown.total - burndown.remaining)}
+              caption={t('sprints.close.doneOf', { count: burndown.total })}
+            />
+            <Figure
+              value={burndown.progressPct === null ? '—' : `${burndown.progressPct}%`}
+              caption={t('sprints.figures.done')}
+            />
+            <Figure
+              value={String(snapshot.unfinished.length)}
+              caption={t(wasCarried ? 'sprints.figures.carried' : 'sprints.figures.unfinished', {
+                count: snapshot.unfinished.length,
+              })}
+            />
           </Row>
-          {project && <Button icon="share-social" title={t('sprints.recap.share')} onPress={() => shareText(writeRecap(project, view, snapshot))} />}
+          {project && (
+            <Button
+              icon="share-social"
+              title={t('sprints.recap.share')}
+              onPress={() => shareText(writeRecap(project, view, snapshot))}
+            />
+          )}
         </Card>
         {next && (
           <Section title={t('sprints.close.next')} icon="arrow-forward-circle">
@@ -76,7 +119,12 @@ export function ClosedSprint({ view, snapshot }: { view: SprintView; snapshot: S
         <BurndownCard view={view} />
       </Column>
       <Column gap="xxl">
-        <RememberedTasks title={t('sprints.recap.done')} icon="checkmark-circle" projectKey={projectKey} tasks={snapshot.done} />
+        <RememberedTasks
+          title={t('sprints.recap.done')}
+          icon="checkmark-circle"
+          projectKey={projectKey}
+          tasks={snapshot.done}
+        />
         <RememberedTasks
           title={t(wasCarried ? 'sprints.recap.carried' : 'sprints.recap.unfinished')}
           icon="return-down-forward"
@@ -84,7 +132,13 @@ export function ClosedSprint({ view, snapshot }: { view: SprintView; snapshot: S
           projectKey={projectKey}
           tasks={snapshot.unfinished}
         />
-        <RememberedTasks title={t('sprints.recap.late')} icon="time" note={t('sprints.lateNote')} projectKey={projectKey} tasks={reportedLate} />
+        <RememberedTasks
+          title={t('sprints.recap.late')}
+          icon="time"
+          note={t('sprints.lateNote')}
+          projectKey={projectKey}
+          tasks={reportedLate}
+        />
         <SprintSpendSection view={view} />
         <ExportButtons view={view} />
         <DeleteSprintButton view={view} />

@@ -5,7 +5,8 @@ import { router } from 'expo-router';
 import { useRef, useState, type ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { SubmitButton, TextField } from '@/components/form';
+import { SubmitButton } from '@/components/form';
+import { ProjectFields } from '@/components/projects/ProjectFields';
 import { Card, Notice, Toggle } from '@/components/ui';
 import { useEditForm } from '@/hooks/useEditForm';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
@@ -16,7 +17,10 @@ import { itemLink, links } from '@/lib/links';
 import { planFormSchema, prefilledPlan } from './planForm';
 import { SprintFields } from './SprintFields';
 
-const schema = planFormSchema.safeExtend({ projectName: projectSchema.shape.name, key: projectSchema.shape.key });
+const schema = planFormSchema.safeExtend({
+  projectName: projectSchema.shape.name,
+  key: projectSchema.shape.key,
+});
 
 interface NewSprintFormProps {
   /** Without one, the form makes the team's first project too. */
@@ -54,8 +58,7 @@ export function NewSprintForm({ project, planning }: NewSprintFormProps): ReactE
     <FormProvider {...form}>
       {!project && (
         <Card tone="warm">
-          <TextField form={form} name="projectName" label={t('sprints.new.projectName')} selectTextOnFocus />
-          <TextField form={form} name="key" label={t('projects.fields.key')} hint={t('projects.fields.keyHint')} autoCapitalize="characters" autoCorrect={false} selectTextOnFocus />
+          <ProjectFields nameField="projectName" isNew onSubmit={form.submit} />
         </Card>
       )}
       <Card>
@@ -64,7 +67,12 @@ export function NewSprintForm({ project, planning }: NewSprintFormProps): ReactE
       {active ? (
         <Notice text={t('sprints.waitsFor', { name: active.name })} />
       ) : (
-        <Toggle label={t('sprints.new.startNow')} hint={t('sprints.new.startNowHint')} value={wantsStart} onChange={setWantsStart} />
+        <Toggle
+          label={t('sprints.new.startNow')}
+          hint={t('sprints.new.startNowHint')}
+          value={wantsStart}
+          onChange={setWantsStart}
+        />
       )}
       <SubmitButton form={form} submitLabel={t(startsNow ? 'sprints.start' : 'sprints.plan')} />
     </FormProvider>

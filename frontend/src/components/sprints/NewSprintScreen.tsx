@@ -7,21 +7,26 @@ import { Select } from '@/components/form';
 import { Button, Loaded, Notice, Screen, Spinner } from '@/components/ui';
 import { useMe } from '@/hooks/useMe';
 import { useProjects } from '@/hooks/useProjects';
-import { startSprint } from '@/hooks/useSprintEdits';
+import { startSprint, useSprintStage } from '@/hooks/useSprintEdits';
 import { useOpenSprints, usePlanning } from '@/hooks/useSprints';
 import { formatDayRange } from '@/lib/format';
 import { links } from '@/lib/links';
 import { NewSprintForm } from './NewSprintForm';
+import { StageNotice } from './StageNotice';
 
 function PlannedOffer({ sprint }: { sprint: Sprint }): ReactElement {
   const { t } = useTranslation();
   const { id, name, startDate, endDate } = sprint;
+  if (useSprintStage(sprint) === 'starting') return <StageNotice sprint={sprint} />;
   const start = (): void => {
     startSprint(sprint);
     router.replace(links.board(id));
   };
   return (
-    <Notice icon="calendar" text={t('sprints.new.alreadyPlanned', { name, dates: formatDayRange(startDate, endDate) })}>
+    <Notice
+      icon="calendar"
+      text={t('sprints.new.alreadyPlanned', { name, dates: formatDayRange(startDate, endDate) })}
+    >
       <Button icon="play" title={t('sprints.edits.start', { name })} onPress={start} />
     </Notice>
   );
@@ -33,7 +38,11 @@ function ForProject({ project }: { project: ProjectSummary }): ReactElement {
   return (
     <>
       {next && !project.activeSprint && <PlannedOffer sprint={next} />}
-      {planning.status === 'loading' ? <Spinner /> : <NewSprintForm project={project} planning={planning.data} />}
+      {planning.status === 'loading' ? (
+        <Spinner />
+      ) : (
+        <NewSprintForm project={project} planning={planning.data} />
+      )}
     </>
   );
 }
@@ -43,13 +52,23 @@ function ChooseProject({ projects }: { projects: ProjectSummary[] }): ReactEleme
   const { projectId } = useLocalSearchParams<{ projectId?: string }>();
   // Chosen once, so that the form stays put when it creates the first project.
   const [chosenId, setChosenId] = useState(
-    () => (projects.find(({ id }) => id === projectId) ?? projects.find(({ activeSprint }) => !activeSprint) ?? projects[0])?.id,
+    () =>
+      (
+        projects.find(({ id }) => id === projectId) ??
+        projects.find(({ activeSprint }) => !activeSprint) ??
+        projects[0]
+      )?.id,
   );
   const project = projects.find(({ id }) => id === chosenId);
   if (!project) return <NewSprintForm />;
   return (
     <>
-      <Select label={t('projects.one')} options={projects.map(({ id, name }) => ({ value: id, label: name }))} value={project.id} onChange={setChosenId} />
+      <Select
+        label={t('projects.one')}
+        options={projects.map(({ id, name }) => ({ value: id, label: name }))}
+        value={project.id}
+        onChange={setChosenId}
+      />
       <ForProject key={project.id} project={project} />
     </>
   );
@@ -61,7 +80,11 @@ export function NewSprintScreen(): ReactElement {
   const read = useProjects();
   return (
     <Screen title={t('sprints.new.title')} parent={links.today}>
-      {isLead ? <Loaded read={read}>{({ items }) => <ChooseProject projects={items} />}</Loaded> : <Notice text={t('sprints.leadOnly')} />}
+      {isLead ? (
+        <Loaded read={read}>{({ items }) => <ChooseProject projects={items} />}</Loaded>
+      ) : (
+        <Notice text={t('sprints.leadOnly')} />
+      )}
     </Screen>
   );
 }

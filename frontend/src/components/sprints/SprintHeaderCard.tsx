@@ -3,17 +3,21 @@ import type { SprintView } from '@cockpit/core/schemas/sprintView';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Badge, Button, Card, Column, Meter, Row, Text } from '@/components/ui';
+import { useMe } from '@/hooks/useMe';
 import { useSprintStage } from '@/hooks/useSprintEdits';
 import { formatDayRange, formatNumber } from '@/lib/format';
-import { openItem } from '@/lib/links';
+import { links, openItem } from '@/lib/links';
+import { space } from '@/theme';
 import { Figure } from './Figure';
-import { SprintLeadActions } from './SprintLeadActions';
+import { NextStageButton } from './NextStageButton';
 import { stageBadge } from './stageBadge';
 
 /** A project's active sprint at a glance. */
 export function SprintHeaderCard({ view }: { view: SprintView }): ReactElement {
   const { t } = useTranslation();
+  const { isLead } = useMe();
   const { sprint, burndown } = view;
   const { remaining, progressPct } = burndown;
   const { workingDaysLeft } = computePace(view);
@@ -29,16 +33,47 @@ export function SprintHeaderCard({ view }: { view: SprintView }): ReactElement {
         <Badge {...stageBadge(useSprintStage(sprint))} />
       </Row>
       <Row top>
-        <Figure value={formatNumber(Math.abs(remaining))} caption={t(remaining < 0 ? 'sprints.figures.beyond' : 'sprints.figures.left', { count: Math.abs(remaining) })} />
+        <Figure
+          value={formatNumber(Math.abs(remaining))}
+          caption={t(remaining < 0 ? 'sprints.figures.beyond' : 'sprints.figures.left', {
+            count: Math.abs(remaining),
+          })}
+        />
         <Figure value={progressPct === null ? '—' : `${progressPct}%`} caption={t('sprints.figures.done')} />
-        <Figure value={String(workingDaysLeft)} caption={t('sprints.figures.daysLeft', { count: workingDaysLeft })} />
+        <Figure
+          value={String(workingDaysLeft)}
+          caption={t('sprints.figures.daysLeft', { count: workingDaysLeft })}
+        />
       </Row>
       <Meter percent={progressPct ?? 0} label={t('sprints.progress')} />
       <Row wrap>
-        <Button look="ghost" icon="stats-chart" title={t('sprints.details')} onPress={() => openItem('sprint', sprint.id)} />
-        <Button look="ghost" icon="people" title={t('tasks.team.title')} onPress={() => router.push(`/team-work?projectId=${sprint.projectId}`)} />
-        <SprintLeadActions view={view} />
+        <Button
+          look="ghost"
+          style={styles.action}
+          icon="stats-chart"
+          title={t('sprints.details')}
+          onPress={() => openItem('sprint', sprint.id)}
+        />
+        <Button
+          look="ghost"
+          style={styles.action}
+          icon="people"
+          title={t('tasks.team.title')}
+          onPress={() => router.push(`/team-work?projectId=${sprint.projectId}`)}
+        />
+        {isLead && (
+          <Button
+            look="ghost"
+            style={styles.action}
+            icon="create"
+            title={t('sprints.edit')}
+            onPress={() => router.push(links.sprintEditor(sprint.id))}
+          />
+        )}
+        <NextStageButton view={view} style={styles.action} />
       </Row>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ action: { flexGrow: 1, flexBasis: '40%', paddingHorizontal: space.xs } });

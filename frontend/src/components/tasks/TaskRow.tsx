@@ -29,16 +29,27 @@ interface TaskRowProps {
   action?: ReactNode;
 }
 
-export const TaskRow = memo(function TaskRow({ task, movesInZone, showsStatus, bare, action }: TaskRowProps): ReactElement {
+export const TaskRow = memo(function TaskRow({
+  task,
+  movesInZone,
+  showsStatus,
+  bare,
+  action,
+}: TaskRowProps): ReactElement {
   const { t } = useTranslation();
   const { id, title, status, assigneeId, blockedReason } = task;
   const project = useProject(task.projectId);
   const assignee = useMembers().nameOf(assigneeId);
-  const facts = [project && taskKey(project.key, task), t('common.points', { count: task.points }), !bare && assignee];
+  const facts = [
+    project && taskKey(project.key, task),
+    t('common.points', { count: task.points }),
+    !bare && assignee,
+  ];
   const advance = movesInZone !== undefined && (
     <IconButton
       icon={advanceIcons[status]}
-      look={status === 'doing' ? 'primary' : status === 'todo' ? 'ghost' : 'quiet'}
+      look={status === 'done' ? 'quiet' : 'ghost'}
+      color={status === 'doing' ? 'success' : undefined}
       label={t(`tasks.advance.${status}`, { title })}
       onPress={() => advanceTask(task, movesInZone)}
     />
