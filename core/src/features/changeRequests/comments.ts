@@ -1,5 +1,6 @@
 import type { MemberContext } from '../../api/context';
 import { forbidden } from '../../api/errors';
+import { canDeleteWriting } from '../../rules/authorship';
 import type { ChangeRequest, ChangeRequestComment } from '../../schemas/changeRequests';
 import { checkUndecided, requireRequest } from './lookup';
 
@@ -22,7 +23,7 @@ export async function deleteComment(context: MemberContext, id: string): Promise
   const { store, member } = context;
   const comment = await store.changeRequestComments.require(id);
   await requireRequest(context, comment.changeRequestId);
-  if (comment.authorId !== member.userId && member.role !== 'lead') {
+  if (!canDeleteWriting(comment, member)) {
     throw forbidden('not_author', 'Only its author or a Lead can delete a comment');
   }
   await store.changeRequestComments.remove({ id });

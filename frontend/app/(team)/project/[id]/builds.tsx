@@ -1,0 +1,1 @@
+export { BuildCenterScreen as default } from '@/components/builds/BuildCenterScreen';

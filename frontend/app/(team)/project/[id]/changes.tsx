@@ -1,0 +1,1 @@
+export { ChangeRequestsScreen as default } from '@/components/changeRequests/ChangeRequestsScreen';
