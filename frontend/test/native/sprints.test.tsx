@@ -5,7 +5,7 @@ it('leads from Projects to the board, where a task is finished and another opens
   await renderApp('/projects');
   fireEvent.press(await screen.findByText('Booking API'));
   expect(await screen.findByText('Design Room')).toBeOnTheScreen();
-  fireEvent.press(await screen.findByText('Board'));
+  fireEvent.press((await screen.findAllByText('Board'))[0]!);
   fireEvent.press(await screen.findByText('Doing 1'));
   fireEvent.press(await screen.findByRole('button', { name: 'Finish Publish the delay feed' }));
   fireEvent.press(await screen.findByText('Done 3'));

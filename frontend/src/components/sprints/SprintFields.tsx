@@ -9,23 +9,47 @@ import { useState, type ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { AmountField, DateField, Field, NumberField, SelectField, TextField, useBinding } from '@/components/form';
+import {
+  AmountField,
+  DateField,
+  Field,
+  NumberField,
+  SelectField,
+  TextField,
+  useBinding,
+} from '@/components/form';
 import { Button, Chip, Column, Row, Text } from '@/components/ui';
 import { formatDay } from '@/lib/format';
 
 const currencies = currencyCodes.map((value) => ({ value, label: value }));
 
-function DaysOffField({ weekdays, workingDayCount }: { weekdays: Day[]; workingDayCount: number }): ReactElement {
+function DaysOffField({
+  weekdays,
+  workingDayCount,
+}: {
+  weekdays: Day[];
+  workingDayCount: number;
+}): ReactElement {
   const { t } = useTranslation();
-  const { value: daysOff, onChange, error } = useBinding<Day[], SprintPlan>({ form: useFormContext<SprintPlan>(), name: 'daysOff' });
+  const {
+    value: daysOff,
+    onChange,
+    error,
+  } = useBinding<Day[], SprintPlan>({ form: useFormContext<SprintPlan>(), name: 'daysOff' });
   const [isOpen, setOpen] = useState(daysOff.length > 0);
   const summary = t('sprints.workingDays', { count: workingDayCount });
-  const toggle = (day: Day): void => onChange(weekdays.filter((each) => daysOff.includes(each) !== (each === day)));
+  const toggle = (day: Day): void =>
+    onChange(weekdays.filter((each) => daysOff.includes(each) !== (each === day)));
   if (!isOpen) {
     return (
       <Row spread wrap>
         <Text variant="meta">{summary}</Text>
-        <Button look="quiet" icon="sunny" title={t('sprints.fields.addDaysOff')} onPress={() => setOpen(true)} />
+        <Button
+          look="quiet"
+          icon="sunny"
+          title={t('sprints.fields.addDaysOff')}
+          onPress={() => setOpen(true)}
+        />
       </Row>
     );
   }
@@ -33,7 +57,12 @@ function DaysOffField({ weekdays, workingDayCount }: { weekdays: Day[]; workingD
     <Field label={t('sprints.fields.daysOff')} hint={summary} error={error}>
       <Row wrap role="group" aria-label={t('sprints.fields.daysOff')}>
         {weekdays.map((day) => (
-          <Chip key={day} label={formatDay(day, 'medium')} isChosen={daysOff.includes(day)} onPress={() => toggle(day)} />
+          <Chip
+            key={day}
+            label={formatDay(day, 'medium')}
+            isChosen={daysOff.includes(day)}
+            onPress={() => toggle(day)}
+          />
         ))}
       </Row>
     </Field>
@@ -50,14 +79,17 @@ interface SprintFieldsProps {
 export function SprintFields({ workingDays, velocity, isCurrencyLocked }: SprintFieldsProps): ReactElement {
   const { t } = useTranslation();
   const form = useFormContext<SprintPlan>();
-  const [startDate, endDate, daysOff, currency] = useWatch({ control: form.control, name: ['startDate', 'endDate', 'daysOff', 'currency'] });
+  const [startDate, endDate, daysOff, currency] = useWatch({
+    control: form.control,
+    name: ['startDate', 'endDate', 'daysOff', 'currency'],
+  });
   const calendar = { startDate, endDate, daysOff, workingDays };
   const hasDates = Boolean(startDate && endDate) && !sprintLengthProblem(calendar);
   const suggested = hasDates ? suggestedCommitment(velocity, calendar) : null;
   return (
     <>
       <TextField form={form} name="name" label={t('sprints.fields.name')} />
-      <Column gap="xs">
+      <Column gap="sm">
         <Row top wrap gap="md">
           <Column style={styles.half}>
             <DateField form={form} name="startDate" label={t('sprints.fields.start')} />
@@ -67,21 +99,42 @@ export function SprintFields({ workingDays, velocity, isCurrencyLocked }: Sprint
           </Column>
         </Row>
         {hasDates && (
-          <DaysOffField weekdays={eachDay(startDate, endDate).filter((day) => workingDays.includes(weekdayOf(day)))} workingDayCount={workingDaysOf(calendar).length} />
+          <DaysOffField
+            weekdays={eachDay(startDate, endDate).filter((day) => workingDays.includes(weekdayOf(day)))}
+            workingDayCount={workingDaysOf(calendar).length}
+          />
         )}
       </Column>
       <NumberField
         form={form}
         name="committedPoints"
         label={t('sprints.fields.committed')}
-        hint={suggested === null ? t('sprints.fields.committedHint') : t('sprints.fields.suggested', { count: suggested })}
+        hint={
+          suggested === null
+            ? t('sprints.fields.committedHint')
+            : t('sprints.fields.suggested', { count: suggested })
+        }
       />
       <Row top gap="md">
         <Column fill>
-          <AmountField form={form} name="budgetTotal" label={t('sprints.fields.budget')} hint={t('sprints.fields.budgetHint')} currency={currency} whenEmpty="0" />
+          <AmountField
+            form={form}
+            name="budgetTotal"
+            label={t('sprints.fields.budget')}
+            hint={t('sprints.fields.budgetHint')}
+            currency={currency}
+            whenEmpty="0"
+          />
         </Column>
         <Column style={styles.currency}>
-          <SelectField form={form} name="currency" label={t('sprints.fields.currency')} hint={isCurrencyLocked ? t('sprints.fields.currencyLocked') : undefined} options={currencies} disabled={isCurrencyLocked} />
+          <SelectField
+            form={form}
+            name="currency"
+            label={t('sprints.fields.currency')}
+            hint={isCurrencyLocked ? t('sprints.fields.currencyLocked') : undefined}
+            options={currencies}
+            disabled={isCurrencyLocked}
+          />
         </Column>
       </Row>
     </>

@@ -48,20 +48,28 @@ export function SprintHeaderCard({ view }: { view: SprintView }): ReactElement {
       <Meter percent={progressPct ?? 0} label={t('sprints.progress')} />
       <Row wrap>
         <Button
+          style={styles.action}
+          icon="albums"
+          title={t('tasks.board.open')}
+          onPress={() => router.push(links.board(sprint.id))}
+        />
+        <Button
           look="ghost"
           style={styles.action}
           icon="stats-chart"
-          title={t('sprints.details')}
+          title={t('sprints.chart')}
           onPress={() => openItem('sprint', sprint.id)}
         />
         <Button
           look="ghost"
           style={styles.action}
           icon="people"
-          title={t('tasks.team.title')}
+          title={t('sprints.team')}
           onPress={() => router.push(`/team-work?projectId=${sprint.projectId}`)}
         />
-        {isLead && (
+      </Row>
+      {isLead && (
+        <Row wrap>
           <Button
             look="ghost"
             style={styles.action}
@@ -69,11 +77,11 @@ export function SprintHeaderCard({ view }: { view: SprintView }): ReactElement {
             title={t('sprints.edit')}
             onPress={() => router.push(links.sprintEditor(sprint.id))}
           />
-        )}
-        <NextStageButton view={view} style={styles.action} />
-      </Row>
+          <NextStageButton view={view} style={styles.action} />
+        </Row>
+      )}
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ action: { flexGrow: 1, flexBasis: '40%', paddingHorizontal: space.xs } });
+const styles = StyleSheet.create({ action: { flexGrow: 1, paddingHorizontal: space.xs } });

@@ -19,19 +19,36 @@ export function SprintTasksSection({ view: { sprint, tasks } }: { view: SprintVi
     <Section
       title={t('tasks.title')}
       icon="checkbox"
-      action={<Button look="ghost" icon="albums" title={t('tasks.board.open')} onPress={() => router.push(links.board(sprint.id))} />}
+      action={
+        <Button
+          look="ghost"
+          icon="albums"
+          title={t('tasks.board.open')}
+          onPress={() => router.push(links.board(sprint.id))}
+        />
+      }
     >
       <QuickAddTask sprint={sprint} />
       <Row wrap spread gap="none">
-        <Button look="quiet" icon="create" title={t('tasks.addWithDetails')} onPress={() => setAdding(true)} />
-        <Button look="quiet" icon="download" title={t('tasks.import')} onPress={() => router.push(links.importTasks(sprint.id))} />
+        <Button
+          look="quiet"
+          icon="create"
+          title={t('tasks.addWithDetails')}
+          onPress={() => setAdding(true)}
+        />
+        <Button
+          look="quiet"
+          icon="download"
+          title={t('tasks.import')}
+          onPress={() => router.push(links.importTasks(sprint.id))}
+        />
       </Row>
       <Text variant="meta">
         {tasks.length === 0
           ? t('tasks.noneYet')
           : `${t('tasks.count', { count: tasks.length })} · ${t('sprints.committedAndTasks', { committed: sprint.committedPoints, inTasks: sumPoints(tasks) })}`}
       </Text>
-      <FewAtATime items={newestFirst} atFirst={12}>
+      <FewAtATime items={newestFirst} atFirst={6}>
         {(task) => <TaskRow task={task} movesInZone={sprint.timeZone} showsStatus />}
       </FewAtATime>
       {isAdding && <TaskFormSheet sprint={sprint} onClose={() => setAdding(false)} />}
