@@ -7,6 +7,7 @@ export interface Columns {
   names: string[];
   flags: Set<string>;
   json: Set<string>;
+  hasBytes: boolean;
 }
 
 function describe(schema: z.ZodObject): Columns {
@@ -23,6 +24,7 @@ function describe(schema: z.ZodObject): Columns {
     names: Object.keys(schema.shape),
     flags: ofType('boolean'),
     json: ofType('array', 'object', 'record'),
+    hasBytes: ofType('custom').size > 0,
   };
 }
 
@@ -40,4 +42,14 @@ export function decodeRow({ flags, json }: Columns, row: StoredRow): StoredRow {
   for (const column of flags) if (typeof row[column] === 'number') row[column] = row[column] === 1;
   for (const column of json) if (typeof row[column] === 'string') row[column] = JSON.parse(row[column]);
   return row;
+}
+
+/** Rows from a JSON array that holds an array of values for each. */
+export function unpackRows(names: readonly string[], packed: unknown): StoredRow[] {
+  const blank = Object.fromEntries(names.map((name) => [name, null]));
+  return (JSON.parse(packed as string) as unknown[][]).map((values) => {
+    const row: StoredRow = { ...blank };
+    names.forEach((name, index) => (row[name] = values[index]));
+    return row;
+  });
 }

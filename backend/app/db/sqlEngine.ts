@@ -1,13 +1,22 @@
 import type { Engine, StoredRow } from '@cockpit/core/store/engine';
-import type { Kysely, QueryResult } from 'kysely';
-import { columnsOf, decodeRow, encodeValue } from './columns';
+import { SqliteAdapter, type Kysely, type QueryResult } from 'kysely';
+import { columnsOf, decodeRow, encodeValue, unpackRows } from './columns';
 import { slotFor, termsOf, type Schema } from './conditions';
 import { rethrowAsStoreError } from './errors';
+import { groupCommits, type RunTransaction } from './groupCommit';
 import { createCompiler, type Compiler, type Statement } from './statements';
 
 const ROWS_PER_INSERT = 50;
 
-export function createSqlEngine(db: Kysely<Schema>, compile: Compiler = createCompiler(db)): Engine {
+/** What an engine and the engines of its transactions have in common. */
+interface Shared {
+  compile: Compiler;
+  inTransaction: RunTransaction;
+  isSqlite: boolean;
+}
+
+function engineOn(db: Kysely<Schema>, shared: Shared): Engine {
+  const { compile, inTransaction, isSqlite } = shared;
   const run = (statement: Statement, values: unknown[]): Promise<QueryResult<StoredRow>> =>
     db.executeQuery(compile(statement, values)).catch(rethrowAsStoreError);
 
@@ -15,19 +24,22 @@ export function createSqlEngine(db: Kysely<Schema>, compile: Compiler = createCo
     async select(table, { where, columns: picked, orderBy = [], after, limit }) {
       const columns = columnsOf[table];
       const values: unknown[] = [];
+      const names = picked ?? columns.names;
+      const packed = isSqlite && orderBy.length > 0 && !columns.hasBytes;
       const { rows } = await run(
         {
           kind: 'select',
           table,
           terms: termsOf(columns, where, values),
-          columns: picked ?? columns.names,
+          columns: names,
           orderBy,
           after: after?.map((value) => slotFor(values, value)),
           limit,
+          packed,
         },
         values,
       );
-      return rows.map((row) => decodeRow(columns, row));
+      return (packed ? unpackRows(names, rows[0]?.packed) : rows).map((row) => decodeRow(columns, row));
     },
 
     async aggregate(table, { where, groupBy, sumOf }) {
@@ -84,10 +96,15 @@ export function createSqlEngine(db: Kysely<Schema>, compile: Compiler = createCo
     transaction: (work) =>
       db.isTransaction
         ? work(engine)
-        : db
-            .transaction()
-            .execute((inner) => work(createSqlEngine(inner, compile)))
-            .catch(rethrowAsStoreError),
+        : inTransaction((inner) => work(engineOn(inner, shared))).catch(rethrowAsStoreError),
   };
   return engine;
+}
+
+export function createSqlEngine(db: Kysely<Schema>): Engine {
+  const isSqlite = db.getExecutor().adapter instanceof SqliteAdapter;
+  const inTransaction: RunTransaction = isSqlite
+    ? groupCommits(db)
+    : (work) => db.transaction().execute(work);
+  return engineOn(db, { compile: createCompiler(db), inTransaction, isSqlite });
 }

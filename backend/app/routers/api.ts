@@ -6,6 +6,7 @@ import { routeTable } from '@cockpit/core/api/routes';
 import { globalStore } from '@cockpit/core/store/stores';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { readCredentials, tokenCookie } from '../services/credentials';
+import { toJson } from '../services/json';
 import type { Settings } from '../settings';
 import type { RouterOptions } from './options';
 
@@ -76,9 +77,12 @@ export async function apiRouter(app: FastifyInstance, { ports, settings }: Route
         });
         reply.code(status).header('cache-control', 'no-store');
         reply.header(apiHeaders.serverTime, ports.clock.now().toISOString());
-        return reply.send(
-          envelope.expectedUserId ? keepTokenInCookie(key, request, reply, envelope.token, body) : body,
-        );
+        const answer = envelope.expectedUserId
+          ? keepTokenInCookie(key, request, reply, envelope.token, body)
+          : body;
+        return answer
+          ? reply.type('application/json; charset=utf-8').send(toJson(answer))
+          : reply.send(answer);
       },
     });
   }

@@ -4,6 +4,7 @@ import type { Instant } from '../rules/dates';
 import type { UserRecord } from '../schemas/accounts';
 import type { Member, TeamRecord } from '../schemas/teams';
 import type { GlobalStore, TeamStore } from '../store/stores';
+import type { SharedRead } from './sharedReads';
 
 export interface PublicContext {
   ports: Ports;
@@ -31,6 +32,7 @@ export interface TeamScope {
   now: Instant;
   /** When the edit was made: earlier than `now` if it waited offline. */
   editedAt: Instant;
+  sharedRead: SharedRead;
   /** The id, place in order and creation time of a new row. */
   stamp(id?: string): { id: string; seq: number; createdAt: Instant };
 }

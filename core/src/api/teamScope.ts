@@ -7,6 +7,7 @@ import type { Engine } from '../store/engine';
 import { globalStore, teamStore } from '../store/stores';
 import type { TeamScope } from './context';
 import { notFound } from './errors';
+import { readAfresh, sharedReadsOf } from './sharedReads';
 
 // Room for every row that one write can make, such as an import with its history.
 const ROWS_PER_REVISION = 100_000;
@@ -34,6 +35,7 @@ export function openTeamScope(
     events,
     now,
     editedAt,
+    sharedRead: touched ? readAfresh : sharedReadsOf(engine, team),
     stamp: (id = secrets.uuid()) => ({ id, seq: seq++, createdAt: editedAt }),
   };
 }

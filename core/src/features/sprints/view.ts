@@ -1,10 +1,10 @@
 import type { TeamScope } from '../../api/context';
-import { dayInZone } from '../../rules/dates';
+import { dayInZone, type Day } from '../../rules/dates';
 import { withFigures } from '../../rules/sprintView';
 import type { Sprint } from '../../schemas/sprints';
 import type { SprintView } from '../../schemas/sprintView';
 
-export async function readSprintView({ store, now }: TeamScope, sprint: Sprint): Promise<SprintView> {
+async function buildView({ store }: TeamScope, sprint: Sprint, today: Day): Promise<SprintView> {
   const where = { sprintId: sprint.id };
   const rows = {
     sprint,
@@ -20,5 +20,15 @@ export async function readSprintView({ store, now }: TeamScope, sprint: Sprint):
     changeRequests: await store.changeRequests.list({ where }),
     snapshot: sprint.state === 'closed' ? await store.sprintSnapshots.get(sprint.id) : null,
   };
-  return withFigures(rows, dayInZone(now, sprint.timeZone));
+  return withFigures(rows, today);
+}
+
+/** The same for every member, so reads share it until the team's next write or the sprint's next day. */
+export function readSprintView(scope: TeamScope, sprint: Sprint): Promise<SprintView> {
+  const today = dayInZone(scope.now, sprint.timeZone);
+  return scope.sharedRead(
+    `${sprint.id} ${today}`,
+    () => buildView(scope, sprint, today),
+    ({ tasks, spend, burndown }) => tasks.length + spend.length + burndown.days.length,
+  );
 }
