@@ -27,8 +27,6 @@ export interface LocalData {
   queryClient: QueryClient;
   queue: EditQueue;
   persistence: CachePersistence;
-  /** Forgets every answer but who the user is, in memory and on the device. Edits stay. */
-  dropCache(): Promise<void>;
   close(): void;
 }
 
@@ -72,10 +70,6 @@ export async function openLocalData(options: LocalDataOptions): Promise<LocalDat
     queryClient,
     queue,
     persistence,
-    dropCache() {
-      queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey[0] !== 'GET /me' });
-      return persistence.flush();
-    },
     close() {
       queue.close();
       persistence.stop();

@@ -64,7 +64,8 @@ it('forgets what the server says is gone, and all of a team that the user left',
   await device.fetch('GET /me');
   await device.app().persistence.flush();
   expect((await device.storage.getAllKeys()).join()).not.toContain(id);
-  await device.app().dropCache();
+  await device.app().queryClient.resetQueries({ predicate: ({ queryKey }) => queryKey[0] !== 'GET /me' });
+  await device.app().persistence.flush();
   expect(await device.storage.getAllKeys()).toEqual([expect.stringContaining('GET /me')]);
 });
 

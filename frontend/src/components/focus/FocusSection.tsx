@@ -2,8 +2,10 @@ import type { FocusItem } from '@cockpit/core/schemas/focus';
 import type { Today } from '@cockpit/core/schemas/today';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Button, Card, Icon, Row, Section, Text } from '@/components/ui';
 import { clearDoneItems, moveFocusItem } from '@/hooks/useFocusEdits';
+import { sizes } from '@/theme';
 import { AllDoneNotice } from './AllDoneNotice';
 import { FocusItemSheet } from './FocusItemSheet';
 import { FocusRow } from './FocusRow';
@@ -18,9 +20,9 @@ export function FocusSection({ today }: { today: Today }): ReactElement {
   const opened = focus.find(({ id }) => id === openId);
   const done = focus.filter((item) => item.done).length;
 
-  const summary = focus.length > 0 && (
-    <Row>
-      <Text variant="meta">{t('focus.progress', { done, count: focus.length })}</Text>
+  const summary = (
+    <Row style={styles.summary}>
+      {focus.length > 0 && <Text variant="meta">{t('focus.progress', { done, count: focus.length })}</Text>}
       {done > 0 && <Button look="quiet" title={t('focus.clearDone')} onPress={() => clearDoneItems(today)} />}
     </Row>
   );
@@ -55,3 +57,6 @@ export function FocusSection({ today }: { today: Today }): ReactElement {
     </Section>
   );
 }
+
+// As tall as its button, so that the rows don't shift under a finger at the first tick.
+const styles = StyleSheet.create({ summary: { minHeight: sizes.target } });

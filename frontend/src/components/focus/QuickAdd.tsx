@@ -37,6 +37,11 @@ function Suggestions({ today, typed, onAdded }: SuggestionsProps): ReactElement 
   return (
     <>
       {refused?.listLength === today.focus.length && <Notice tone="danger" text={refused.reason} />}
+      {shown.length > 0 && (
+        <Text variant="meta" style={styles.heading}>
+          {t('focus.suggestions.title')}
+        </Text>
+      )}
       {shown.map(({ draft, detail }) => (
         <Tap
           key={draft.refId}
@@ -44,7 +49,7 @@ function Suggestions({ today, typed, onAdded }: SuggestionsProps): ReactElement 
           onPress={() => add(draft)}
           style={styles.suggestion}
         >
-          <Icon name={draft.refType === 'bug' ? 'bug-outline' : 'checkbox-outline'} size={18} color="muted" />
+          <Icon name={draft.refType === 'bug' ? 'bug-outline' : 'ticket-outline'} size={18} color="muted" />
           <Column gap="none" fill>
             <Text color="white" numberOfLines={2}>
               {draft.text}
@@ -91,5 +96,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
     backgroundColor: colors.track,
   },
+  heading: { marginTop: space.xs },
   toggle: { alignSelf: 'flex-start' },
 });

@@ -34,7 +34,7 @@ export interface EditQueue {
   store: EditLog['store'];
   /** With `awaitAnswer`, a refusal is thrown to the caller, who still holds the text, and is not parked. */
   add(edit: NewEdit, awaitAnswer: boolean): Promise<Outcome>;
-  /** Sends a parked edit again, corrected if need be. A second refusal parks it again and is thrown. */
+  /** Sends a parked edit again, corrected if need be. A second refusal is thrown, and leaves it parked as it was. */
   retry(edit: Edit, corrections?: Record<string, string | number>): Promise<Outcome>;
   /** Drops a parked edit and those that need its rows. */
   discard(edit: Edit): Promise<void>;
@@ -44,7 +44,8 @@ export interface EditQueue {
 }
 
 interface Waiter {
-  holdsText: boolean;
+  /** What becomes of the edit if it is refused. */
+  withdraw(refusal: ErrorBody): Promise<void>;
   resolve(outcome: Outcome): void;
   reject(refusal: unknown): void;
 }
@@ -77,7 +78,8 @@ export function openEditQueue(options: QueueOptions): EditQueue {
     const failure = classifyFailure(error);
     if (failure === 'refused') {
       const waiter = waiters.get(edit.key);
-      await (waiter?.holdsText ? log.remove([edit]) : park(edit, (error as ApiError).body));
+      const { body } = error as ApiError;
+      await (waiter ? waiter.withdraw(body) : park(edit, body));
       return waiter?.reject(error);
     }
     if (failure !== 'fault') throw error;
@@ -140,9 +142,9 @@ export function openEditQueue(options: QueueOptions): EditQueue {
     return (draining ??= Promise.resolve().then(drainWhileWanted));
   }
 
-  function answerTo({ key }: Edit, holdsText: boolean): Promise<Outcome> {
+  function answerTo({ key }: Edit, withdraw: Waiter['withdraw']): Promise<Outcome> {
     if (!options.isOnline()) return Promise.resolve({ status: 'queued' });
-    return new Promise((resolve, reject) => waiters.set(key, { holdsText, resolve, reject }));
+    return new Promise((resolve, reject) => waiters.set(key, { withdraw, resolve, reject }));
   }
 
   const stopWatchingTabs = otherTabs?.onWrite(() => {
@@ -159,7 +161,7 @@ export function openEditQueue(options: QueueOptions): EditQueue {
       const edit: Edit = { ...draft, version: 1, key: options.newKey(), madeAt, order, refusal: null };
       try {
         await log.append(edit);
-        return awaitAnswer ? answerTo(edit, true) : { status: 'queued' };
+        return awaitAnswer ? answerTo(edit, () => log.remove([edit])) : { status: 'queued' };
       } finally {
         void drain();
       }
@@ -168,7 +170,8 @@ export function openEditQueue(options: QueueOptions): EditQueue {
       const isAgeAccepted = edit.isAgeAccepted || edit.refusal?.code === ownRefusals.tooOld;
       await log.replace({ ...amended(edit, corrections), refusal: null, isAgeAccepted });
       void drain();
-      return answerTo(edit, false);
+      const isCorrected = Object.keys(corrections).length > 0;
+      return answerTo(edit, (refusal) => log.replace(isCorrected ? edit : { ...edit, refusal }));
     },
     discard: ({ key }) => log.remove(withDependents(store.getState().edits, (edit) => edit.key === key)),
     close() {

@@ -1,0 +1,59 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+import { useAccount } from '@/store/account';
+import { renderApp } from './support/renderApp';
+
+const OUTLINE = 'Outline the sprint demo';
+const focusItem = (name: string) => screen.findByRole('checkbox', { name });
+const openItems = () => screen.queryAllByRole('checkbox', { checked: false });
+
+async function quickAdd(text: string) {
+  const box = await screen.findByLabelText('Add a focus item');
+  fireEvent.changeText(box, text);
+  await act(async () => fireEvent(box, 'submitEditing'));
+}
+
+it('treats a stand-in that times out as offline, and syncs when it answers again', async () => {
+  const { demo, api, queue } = await renderApp();
+  await focusItem(OUTLINE);
+  demo!.standIn.failWith('timeout');
+  await quickAdd('Call the harbour');
+  expect(await screen.findByText('Offline')).toBeOnTheScreen();
+  expect(screen.getByText('1 edit waiting')).toBeOnTheScreen();
+  expect(await focusItem('Call the harbour')).toBeOnTheScreen();
+
+  demo!.standIn.failWith(null);
+  await waitFor(() => expect(queue.store.getState().edits).toEqual([]));
+  expect(screen.queryByText('Offline')).toBeNull();
+  expect((await api.request('GET /today', {})).focus.at(-1)?.text).toBe('Call the harbour');
+});
+
+it('asks for sign-in when the stand-in answers 401, and keeps the edit', async () => {
+  const { demo, queue } = await renderApp();
+  await focusItem(OUTLINE);
+  demo!.standIn.failWith('unauthorized');
+  await quickAdd('Call the harbour');
+  await waitFor(() => expect(useAccount.getState().workspace).toBeNull());
+  expect(queue.store.getState().edits).toMatchObject([
+    { refusal: null, input: { text: 'Call the harbour' } },
+  ]);
+});
+
+it('lets a screen reader move an item', async () => {
+  await renderApp();
+  fireEvent(await focusItem(OUTLINE), 'accessibilityAction', { nativeEvent: { actionName: 'moveUp' } });
+  await waitFor(() => expect(openItems().at(-2)).toHaveAccessibleName(OUTLINE));
+});
+
+it.each([
+  [false, 1],
+  [true, 0],
+])('with reduced motion %s, a finished list sets off %i bursts', async (isReduced, bursts) => {
+  jest.spyOn(AccessibilityInfo, 'isReduceMotionEnabled').mockResolvedValue(isReduced);
+  await renderApp();
+  await focusItem(OUTLINE);
+  for (let left = openItems().length; left > 0; left--)
+    await act(async () => fireEvent.press(openItems()[0]!));
+  expect(screen.getByText('That’s everything for today')).toBeOnTheScreen();
+  expect(screen.queryAllByTestId('spark-burst', { includeHiddenElements: true })).toHaveLength(bursts);
+});
