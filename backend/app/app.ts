@@ -3,7 +3,6 @@ import { runUpkeep } from '@cockpit/core/features/upkeep/upkeep';
 import type { Clock, Ports } from '@cockpit/core/ports/index';
 import { limits } from '@cockpit/core/rules/limits';
 import type { Engine } from '@cockpit/core/store/engine';
-import helmet from '@fastify/helmet';
 import Fastify, { LogController, type FastifyInstance } from 'fastify';
 import { Server } from 'socket.io';
 import { apiRouter } from './routers/api';
@@ -84,7 +83,10 @@ export async function buildApp(
   };
 
   app.decorate('countRequest', createRateLimit(settings.RATE_LIMIT_PER_MIN, clock));
-  await app.register(helmet, securityHeaders(settings, webFolder));
+  const setSecurityHeaders = securityHeaders(settings, webFolder);
+  app.addHook('onRequest', (request, reply, done) =>
+    setSecurityHeaders(request.raw, reply.raw, () => done()),
+  );
   drainOnClose(app);
   const mount = { prefix: '/api', ports, settings };
   for (const router of [apiRouter, openApiRouter, uploadsRouter]) await app.register(router, mount);

@@ -1,7 +1,7 @@
 import { hash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import type { FastifyHelmetOptions } from '@fastify/helmet';
+import helmet from 'helmet';
 import type { Settings } from '../settings';
 
 const SELF = "'self'";
@@ -13,11 +13,14 @@ function inlineScriptHashes(webFolder: string): string[] {
 }
 
 /** The page may load from and talk to its own server, and to Sentry only when that is set up. */
-export function securityHeaders(settings: Settings, webFolder: string | undefined): FastifyHelmetOptions {
+export function securityHeaders(
+  settings: Settings,
+  webFolder: string | undefined,
+): ReturnType<typeof helmet> {
   const crashReports = settings.EXPO_PUBLIC_SENTRY_DSN
     ? [new URL(settings.EXPO_PUBLIC_SENTRY_DSN).origin]
     : [];
-  return {
+  return helmet({
     contentSecurityPolicy: {
       useDefaults: false,
       directives: {
@@ -38,5 +41,5 @@ export function securityHeaders(settings: Settings, webFolder: string | undefine
       includeSubDomains: false,
     },
     xFrameOptions: { action: 'deny' },
-  };
+  });
 }
