@@ -18,4 +18,7 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
+// These are written into the code, and Metro's cache would otherwise keep their old values.
+config.cacheVersion += [process.env.EXPO_PUBLIC_SENTRY_DSN, process.env.EXPO_PUBLIC_SERVER_URL].join('');
+
 module.exports = config;

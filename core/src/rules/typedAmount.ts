@@ -15,8 +15,20 @@ export interface AmountStyle {
 // Groups of two are how lakhs and crores are written.
 const GROUPED = /^[1-9]\d{0,2}(?:([., '])(?:\d{2,3}\1)*\d{3})$/;
 
+/** Arabic and Persian keypads have digits and separators of their own, which NFKC leaves alone. */
+function tidied(text: string): string {
+  return text
+    .normalize('NFKC')
+    .replace(/[٠-٩۰-۹]/g, (digit) => String(digit.charCodeAt(0) % 16))
+    .replace(/٫/g, '.')
+    .replace(/[’٬]/g, "'")
+    .replace(/\s+/g, ' ')
+    .trim()
+    .toUpperCase();
+}
+
 function withoutCurrency(text: string, { currency, symbols = [] }: AmountStyle): string {
-  const marks = [currency, ...symbols].map((mark) => mark.normalize('NFKC').toUpperCase());
+  const marks = [currency, ...symbols].map(tidied);
   for (const mark of marks.sort((a, b) => b.length - a.length)) {
     if (text.startsWith(mark)) return text.slice(mark.length).trim();
     if (text.endsWith(mark)) return text.slice(0, -mark.length).trim();
@@ -35,9 +47,9 @@ function splitAtDecimal(text: string, decimalSeparator: string): [whole: string,
 
 /** Reads an amount as people type it: `12,50`, `1 250,75`, `€1,250.75`. */
 export function readTypedAmount(typed: string, style: AmountStyle): TypedAmount {
-  const tidy = typed.normalize('NFKC').replace(/’/g, "'").replace(/\s+/g, ' ').trim().toUpperCase();
+  const tidy = tidied(typed);
   if (!tidy) return { problem: 'empty' };
-  const [whole, fraction] = splitAtDecimal(withoutCurrency(tidy, style), style.decimalSeparator);
+  const [whole, fraction] = splitAtDecimal(withoutCurrency(tidy, style), tidied(style.decimalSeparator));
   if (!/^\d+$/.test(whole) && !GROUPED.test(whole)) return { problem: 'unreadable' };
   const digits = whole.replace(/\D/g, '').replace(/^0+(?=\d)/, '');
   if (digits.length > limits.amountDigits) return { problem: 'tooLarge' };

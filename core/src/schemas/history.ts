@@ -65,6 +65,9 @@ export const historyRequest = pageRequest
 
 /** How far a member has read the digest. Its id is the member's. */
 export const digestMarkSchema = z.object({ ...stamped, throughSeq: z.number() });
+export type DigestMark = z.infer<typeof digestMarkSchema>;
+
+export const dismissDigestRequest = z.object({ throughSeq: z.int('Send the digest’s throughSeq').min(0) });
 
 export const digestSchema = z.object({
   /** Newest first. */

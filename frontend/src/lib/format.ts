@@ -75,3 +75,7 @@ export function formatAgo(instant: Instant, now: Instant): string {
   if (days < 1) return t('common.ago.hours', { count: hours });
   return days < 14 ? t('common.ago.days', { count: days }) : formatInstant(instant, 'withYear');
 }
+
+export function formatPercent(percent: number | null): string {
+  return percent === null ? t('burndown.noPercent') : t('burndown.percent', { value: percent });
+}

@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { t } from '@/lib/i18n';
 
 export interface Snack {
   message: string;
@@ -16,4 +17,8 @@ export const useSnackbar = create<SnackbarState>(() => ({ snack: null, sheets: [
 
 export function showSnack(snack: Snack | null): void {
   useSnackbar.setState({ snack });
+}
+
+export function offerUndo(message: string, undo: () => void): void {
+  showSnack({ message, action: { label: t('common.undo'), onPress: undo } });
 }

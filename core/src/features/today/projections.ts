@@ -1,8 +1,17 @@
 import type { ProjectionsFor } from '../../offline/projection';
+import { applyToRow, changesTo, type RowChange } from '../../offline/rowChanges';
+import type { Sprint } from '../../schemas/sprints';
 import { applyToFocusList } from '../focus/listProjection';
 import { applyToReviewQueue } from '../reviews/queueProjection';
 import { applyToSprintView, sprintViewTables } from '../sprints/viewProjection';
 import type { todayRoutes } from './routes';
+
+function isDeleted({ id, projectId }: Sprint, changes: readonly RowChange[]): boolean {
+  return (
+    changesTo(changes, 'sprints').some(({ kind, row }) => kind === 'remove' && row.id === id) ||
+    applyToRow({ id: projectId, archived: false }, changes, 'projects').archived
+  );
+}
 
 export const todayProjections: ProjectionsFor<typeof todayRoutes> = {
   'GET /today': {
@@ -11,7 +20,9 @@ export const todayProjections: ProjectionsFor<typeof todayRoutes> = {
       ...today,
       ...applyToFocusList(today, changes, viewer),
       reviewQueue: applyToReviewQueue(today.reviewQueue, changes),
-      sprints: today.sprints.map((view) => applyToSprintView(view, changes, viewer)),
+      sprints: today.sprints
+        .filter(({ sprint }) => !isDeleted(sprint, changes))
+        .map((view) => applyToSprintView(view, changes, viewer)),
     }),
   },
 };

@@ -1,6 +1,66 @@
+import type { SprintView } from '@cockpit/core/schemas/sprintView';
+import type { Today } from '@cockpit/core/schemas/today';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Screen } from '@/components/ui';
+import { useTranslation } from 'react-i18next';
+import { BurndownCard } from '@/components/burndown/BurndownCard';
+import { FocusSection } from '@/components/focus/FocusSection';
+import { BudgetCard } from '@/components/spend/BudgetCard';
+import { Column, Loaded, Screen, SideBySide } from '@/components/ui';
+import { useMe } from '@/hooks/useMe';
+import { usePreference } from '@/hooks/usePreference';
+import { useProject } from '@/hooks/useProjects';
+import { useToday } from '@/hooks/useToday';
+import { links } from '@/lib/links';
+import { AroundTheTeam, ComingUp } from './TeamSections';
+import { HeadlineFigures } from './HeadlineFigures';
+import { NoSprint } from './NoSprint';
+import { SprintSwitcher } from './SprintSwitcher';
+import { useIsWide } from '@/hooks/useIsWide';
+
+function TodayColumns({ today, view }: { today: Today; view: SprintView | undefined }): ReactElement {
+  const isWide = useIsWide();
+  const comingUp = <ComingUp nextDemo={today.nextDemo} />;
+  return (
+    <SideBySide>
+      <Column gap="xxl">
+        <Column>
+          {view ? <BurndownCard view={view} /> : <NoSprint />}
+          {view?.budget && <BudgetCard view={view} />}
+        </Column>
+        {isWide && comingUp}
+      </Column>
+      <Column gap="xxl">
+        <FocusSection today={today} />
+        <AroundTheTeam reviewQueue={today.reviewQueue} sprints={today.sprints} />
+        {!isWide && comingUp}
+      </Column>
+    </SideBySide>
+  );
+}
 
 export function TodayScreen(): ReactElement {
-  return <Screen title="Today" />;
+  const { t } = useTranslation();
+  const { team } = useMe();
+  const read = useToday();
+  const [chosenId, choose] = usePreference<string | null>('todaySprint', null);
+  const sprints = read.data?.sprints ?? [];
+  const view = sprints.find(({ sprint }) => sprint.id === chosenId) ?? sprints[0];
+  const project = useProject(view?.sprint.projectId)?.name ?? team.name;
+
+  return (
+    <Screen
+      wide
+      title={t('common.tabs.today')}
+      subtitle={view ? t('today.sprintOfProject', { project, sprint: view.sprint.name }) : team.name}
+      actions={[{ icon: 'settings', label: t('today.settings'), onPress: () => router.push(links.settings) }]}
+      headerExtra={view && <HeadlineFigures view={view} />}
+      onRefresh={read.refetch}
+    >
+      <Column>
+        {view && sprints.length > 1 && <SprintSwitcher sprints={sprints} chosen={view} onChoose={choose} />}
+        <Loaded read={read}>{(today) => <TodayColumns today={today} view={view} />}</Loaded>
+      </Column>
+    </Screen>
+  );
 }

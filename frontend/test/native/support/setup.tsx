@@ -42,3 +42,9 @@ jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageTag: 'en-GB', decimalSeparator: '.', currencyCode: 'EUR' }],
   getCalendars: () => [{ timeZone: 'UTC' }],
 }));
+jest.mock('expo-calendar/build/ExpoCalendar', () => ({
+  __esModule: true,
+  default: require('./fakeCalendar').nativeCalendar,
+}));
+
+beforeEach(() => void require('./fakeCalendar').startPhone(require('react-native').Platform.OS));

@@ -30,4 +30,5 @@ export const ledgers: TableDefinitions = {
     },
     indexes: [['seq'], ['refId', 'seq'], ['sprintId', 'day', 'seq']],
   },
+  digestMarks: { owner: 'team', columns: { throughSeq: 'int' } },
 };

@@ -1,0 +1,41 @@
+import type { Forecast } from '@cockpit/core/rules/pace';
+import { workingDayTest } from '@cockpit/core/rules/workingDays';
+import type { SprintView } from '@cockpit/core/schemas/sprintView';
+import type { ChartData, Series } from '@/components/charts/DayChart';
+import { t } from '@/lib/i18n';
+
+/** From today's point down to zero on the forecast day, flat on days off, for as far as the chart goes. */
+function forecastValues({ sprint, burndown, today }: SprintView, forecast: Forecast): Series['values'] {
+  const isWorkingDay = workingDayTest(sprint);
+  const steps = forecast.workingDaysNeeded - (isWorkingDay(today) ? 1 : 0);
+  let left = steps;
+  const values = burndown.days.map(({ date }) => {
+    if (date <= today) return date === today ? burndown.remaining : null;
+    if (left === 0) return null;
+    if (isWorkingDay(date)) left -= 1;
+    return (burndown.remaining * left) / steps;
+  });
+  return [null, ...values];
+}
+
+export function burndownChartData(view: SprintView, forecast: Forecast | null): ChartData {
+  const { days } = view.burndown;
+  const line = (field: 'remaining' | 'ideal' | 'total'): Series['values'] => [
+    view.sprint.committedPoints,
+    ...days.map((day) => day[field]),
+  ];
+  const series: ChartData['series'] = [
+    { label: t('burndown.chart.actual'), color: 'violet', values: line('remaining') },
+    { label: t('burndown.chart.ideal'), color: 'muted', values: line('ideal'), dashes: '4 4' },
+    { label: t('burndown.chart.scope'), color: 'info', values: line('total'), isStepped: true },
+  ];
+  if (forecast && view.today < view.sprint.endDate) {
+    series.push({
+      label: t('burndown.chart.forecast'),
+      color: 'pink',
+      values: forecastValues(view, forecast),
+      dashes: '1 4',
+    });
+  }
+  return { view, series, axisLabel: t('burndown.chart.axis') };
+}
