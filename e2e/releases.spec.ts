@@ -123,6 +123,9 @@ test('the sample team’s timeline leads to a release’s path', async ({ server
   await page.getByRole('button', { name: /^2\.4/ }).click();
   await expect(page.getByRole('heading', { name: 'Path to release' })).toBeVisible();
   await checkScreen(page, 'release');
+  await page.goto('/');
+  await expect(page.getByRole('button', { name: /Ferry app 2\.4.*Not ready/ })).toBeVisible();
+  await checkScreen(page, 'today-next-release');
 });
 
 test('a timeline of 500 releases draws only what is in view, and scrolls to its end', async ({

@@ -11,6 +11,7 @@ import { links } from '@/lib/links';
 import type { Workspace } from '@/lib/workspace';
 import { calendar } from '@/services/calendar';
 import type { CalendarMemory, FollowedEvent } from '@/services/calendar/types';
+import { useAccount } from '@/store/account';
 import { currentInstant } from '@/store/clock';
 import { showSnack } from '@/store/snackbar';
 import { calendarMemory, reportCalendarFailure } from './useCalendar';
@@ -47,7 +48,7 @@ function announce([first, ...others]: FollowedEvent[]): void {
     others.length > 0
       ? t(`calendar.followed.${calendar.kind}.several`, { count: others.length + 1 })
       : t(`calendar.followed.${calendar.kind}.${first.change}`, { title, time: formatInstant(startsAt) });
-  showSnack({ message, action: { label: t('events.agenda'), onPress: () => router.push(links.agenda) } });
+  showSnack({ message, action: { label: t('events.agenda'), onPress: () => router.navigate(links.agenda) } });
 }
 
 async function catchUp(workspace: Workspace, agenda: SprintEvent[], unsentIds: string[]): Promise<void> {
@@ -55,7 +56,10 @@ async function catchUp(workspace: Workspace, agenda: SprintEvent[], unsentIds: s
   await calendar.recognise(agenda, memory);
   // The server has yet to hear of an unsent edit, and its word would undo that edit in the calendar.
   const settledIds = Object.keys(memory.links()).filter((id) => !unsentIds.includes(id));
-  announce(await calendar.follow(await lookUp(workspace, settledIds), memory));
+  const reported = await lookUp(workspace, settledIds);
+  // The answer may arrive after this user has signed out.
+  if (useAccount.getState().workspace !== workspace) return;
+  announce(await calendar.follow(reported, memory));
   forgetOldLinks(memory);
 }
 

@@ -1,7 +1,7 @@
 import { addDays, isTimeZone, latest, type Day, type Instant } from '@cockpit/core/rules/dates';
 import { eventPlanSchema, newEventRequest, type SprintEvent } from '@cockpit/core/schemas/events';
 import type { Sprint } from '@cockpit/core/schemas/sprints';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { ChipsField, DateField, FormSheet, NumberField, SelectField, TextField } from '@/components/form';
 import { Button } from '@/components/ui';
@@ -53,7 +53,9 @@ interface EventSheetProps {
   onClose(): void;
 }
 
-export function EventSheet({ event, sprints, onClose }: EventSheetProps): ReactElement {
+export function EventSheet({ event, sprints: offered, onClose }: EventSheetProps): ReactElement {
+  // A sprint that closes while the form is open can still take the event.
+  const [sprints] = useState(offered);
   const { team } = useMe();
   const { now, deviceDay } = useClock();
   const projects = useProjects().data?.items;

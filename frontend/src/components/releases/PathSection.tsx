@@ -123,5 +123,5 @@ export function PathSection({ release }: { release: ReleaseView }): ReactElement
 }
 
 const styles = StyleSheet.create({
-  items: { paddingHorizontal: space.md, paddingVertical: space.sm, gap: space.xs },
+  items: { padding: space.md },
 });

@@ -8,6 +8,7 @@ import { useProject } from '@/hooks/useProjects';
 import { useRelease } from '@/hooks/useReleases';
 import { links } from '@/lib/links';
 import { NotesSection } from './NotesSection';
+import { NotesSheet } from './NotesSheet';
 import { PathSection } from './PathSection';
 import { ReleaseSheet } from './ReleaseSheet';
 import { ReleaseSummary } from './ReleaseSummary';
@@ -21,7 +22,10 @@ export function ReleaseScreen(): ReactElement {
   const read = useRelease(id);
   const known = read.data;
   const project = useProject(known?.projectId);
-  const [isEditing, setEditing] = useState(false);
+  // The notes move when a tablet turns, so their sheet is held here, where it keeps what was typed.
+  const [sheet, setSheet] = useState<'plan' | 'notes' | null>(null);
+  const closeSheet = (): void => setSheet(null);
+  const notes = known && <NotesSection release={known} onEdit={() => setSheet('notes')} />;
 
   return (
     <Screen
@@ -34,7 +38,7 @@ export function ReleaseScreen(): ReactElement {
           known && {
             icon: 'create-outline',
             label: t('releases.form.edit'),
-            onPress: () => setEditing(true),
+            onPress: () => setSheet('plan'),
           },
       ]}
       onRefresh={read.refetch}
@@ -48,17 +52,14 @@ export function ReleaseScreen(): ReactElement {
                   <ReleaseSummary release={release} />
                   {isLead && <StateControls release={release} />}
                 </Card>
-                {isWide && <NotesSection release={release} />}
+                {isWide && notes}
               </Column>
               <PathSection release={release} />
             </SideBySide>
-            {!isWide && <NotesSection release={release} />}
-            {isEditing && (
-              <ReleaseSheet
-                projectId={release.projectId}
-                release={release}
-                onClose={() => setEditing(false)}
-              />
+            {!isWide && notes}
+            {sheet === 'notes' && <NotesSheet release={release} onClose={closeSheet} />}
+            {sheet === 'plan' && (
+              <ReleaseSheet projectId={release.projectId} release={release} onClose={closeSheet} />
             )}
           </>
         )}

@@ -19,20 +19,18 @@ export function ReleaseSummary({ release, name }: { release: ReleaseView; name?:
   const open = openGates(tally);
   const target = formatDay(targetDate, targetDate.startsWith(today.slice(0, 4)) ? 'full' : 'withYear');
   const stateName = t(`releases.state.${state}`);
+  const shipped =
+    shippedAt &&
+    t('releases.timing.shipped', {
+      time: `${formatInstant(shippedAt, 'withYear')}, ${formatInstant(shippedAt, 'time')}`,
+    });
   return (
     <>
       <Column gap="none">
         <Text variant="heading" numberOfLines={2}>
-          {name ?? stateName}
+          {name ?? shipped ?? stateName}
         </Text>
-        {shippedAt && (
-          <Text>
-            {t('releases.timing.shipped', {
-              time: `${formatInstant(shippedAt, 'withYear')}, ${formatInstant(shippedAt, 'time')}`,
-            })}
-          </Text>
-        )}
-        <Text color={shippedAt ? 'muted' : 'body'}>{t('releases.timing.target', { day: target })}</Text>
+        <Text>{t('releases.timing.target', { day: target })}</Text>
       </Column>
       <Row wrap gap="xs">
         {name && <Badge text={stateName} {...stateLooks[state]} />}

@@ -43,7 +43,7 @@ export function TimelineCard({ release, today }: { release: TimelineEntry; today
           {isUnsent && <Badge text={t('common.pending')} tone="muted" icon="time-outline" />}
         </Row>
       )}
-      {(state !== 'shipped' || tally.tasks > 0) && <ReleaseProgress release={release} />}
+      <ReleaseProgress release={release} />
       {state === 'in_review' && <GateStrip tally={tally} />}
     </Card>
   );

@@ -1,7 +1,8 @@
 import type { Day } from '@cockpit/core/rules/dates';
+import { draftReleaseNotes } from '@cockpit/core/rules/releaseNotes';
 import { holdUps, type ReleaseGate } from '@cockpit/core/rules/releaseReadiness';
 import { daysLate } from '@cockpit/core/rules/releases';
-import type { ReleaseState, ReleaseTally, TimelineEntry } from '@cockpit/core/schemas/releases';
+import type { ReleaseState, ReleaseTally, ReleaseView, TimelineEntry } from '@cockpit/core/schemas/releases';
 import type { BadgeProps, IconName } from '@/components/ui';
 import { formatDay } from '@/lib/format';
 import { t } from '@/lib/i18n';
@@ -47,4 +48,12 @@ export function holdUpText(gate: ReleaseGate, tally: ReleaseTally): string {
   return gate === 'builds' && tally.platforms === 0
     ? t('releases.holdUp.noBuild')
     : t(`releases.holdUp.${gate}`, { count: holdUps(tally)[gate] });
+}
+
+export function draftedNotes(release: ReleaseView): string {
+  return draftReleaseNotes(release, {
+    finished: t('releases.notes.finished'),
+    changes: t('releases.notes.changes'),
+    more: (count) => t('releases.notes.more', { count }),
+  });
 }
