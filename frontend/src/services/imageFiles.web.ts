@@ -27,6 +27,4 @@ export const imageFiles: ImageFiles = {
     return bytes && new Blob([bytes]);
   },
   remove: (userId, id) => inStore((store) => store.delete([userId, id])),
-  // An array sorts after every string, so this range holds all of one user's keys.
-  clear: (userId) => inStore((store) => store.delete(IDBKeyRange.bound([userId], [userId, []]))),
 };

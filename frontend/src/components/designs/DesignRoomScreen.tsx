@@ -22,7 +22,7 @@ function DesignTile({ design }: { design: DesignItem }): ReactElement {
     <View style={styles.cell}>
       <Card style={styles.tile} label={design.title} onPress={() => openItem('design', design.id)}>
         <View style={styles.picture}>
-          <Mockup imageUrl={design.imageUrl} alt={design.title} contentFit="cover" />
+          <Mockup imageUrl={design.imageUrl} accessibilityLabel={design.title} contentFit="cover" />
         </View>
         <Column gap="none" style={styles.caption}>
           <Text variant="label" numberOfLines={1}>

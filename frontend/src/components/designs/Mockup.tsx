@@ -1,6 +1,6 @@
 import { ticketMockup } from '@cockpit/core/stand-in/sample/ticketMockup';
-import { Image, type ImageProps, type ImageSource } from 'expo-image';
-import { useState, type ReactElement } from 'react';
+import type { ImageProps, ImageSource } from 'expo-image';
+import { lazy, Suspense, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { Icon, Text } from '@/components/ui';
@@ -8,6 +8,9 @@ import { useIsOffline } from '@/hooks/useIsOffline';
 import { useWorkspace } from '@/hooks/useWorkspace';
 import type { Workspace } from '@/lib/workspace';
 import { colors, space } from '@/theme';
+
+// Two screens show mockups, so a plain import would put the library in the first load.
+const Image = lazy(async () => ({ default: (await import('expo-image')).Image }));
 
 function sourceOf({ api, demo }: Workspace, imageUrl: string): ImageSource {
   if (demo) {
@@ -18,7 +21,7 @@ function sourceOf({ api, demo }: Workspace, imageUrl: string): ImageSource {
   return { uri: api.serverUrl + imageUrl, headers: Platform.OS === 'web' ? undefined : api.authHeaders };
 }
 
-interface MockupProps extends Pick<ImageProps, 'alt' | 'contentFit'> {
+interface MockupProps extends Pick<ImageProps, 'accessibilityLabel' | 'contentFit'> {
   imageUrl: string;
 }
 
@@ -34,13 +37,15 @@ function Picture({ imageUrl, ...image }: MockupProps): ReactElement {
       </Text>
     </View>
   ) : (
-    <Image
-      {...image}
-      source={source}
-      contentPosition="top"
-      style={styles.fill}
-      onError={() => setFailed(true)}
-    />
+    <Suspense>
+      <Image
+        {...image}
+        source={source}
+        contentPosition="top"
+        style={styles.fill}
+        onError={() => setFailed(true)}
+      />
+    </Suspense>
   );
 }
 

@@ -33,7 +33,7 @@ export function PinBoard({ design, newSpot, onTap, onOpenPin }: PinBoardProps): 
         {t('designs.tapHint')}
       </Text>
       <View style={[styles.board, { aspectRatio, maxWidth }]}>
-        <Mockup imageUrl={design.imageUrl} alt={design.title} contentFit="fill" />
+        <Mockup imageUrl={design.imageUrl} accessibilityLabel={design.title} contentFit="fill" />
         <TapSurface label={t('designs.pinHere')} onTap={onTap} />
         {design.pins.map((pin, index) => (
           <Tap
