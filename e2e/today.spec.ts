@@ -25,7 +25,7 @@ test('check 2: finishing a 5-point task of 20 leaves 15, at 25%', async ({ serve
     await expect(figure(page, '15 points left')).toBeVisible();
     await expect(page.getByRole('progressbar', { name: 'Progress' })).toHaveText('25%');
   }
-  await expect(lena.getByRole('button', { name: 'Seat map Finished, 5 points · Milo' })).toBeVisible();
+  await expect(lena.getByRole('button', { name: 'Seat map Finished, 5 points Milo' })).toBeVisible();
   await expect(milo.getByText('Since you last looked')).toHaveCount(0);
   await lena.getByRole('button', { name: 'Got it' }).click();
   await expect(lena.getByText('Since you last looked')).toHaveCount(0);

@@ -5,7 +5,7 @@ import { router } from 'expo-router';
 import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Ring } from '@/components/charts/Ring';
-import { Button, Card, Column, Divider, Row, Text } from '@/components/ui';
+import { Button, Card, Column, Divider, IconButton, Row, Text } from '@/components/ui';
 import { formatDayRange } from '@/lib/format';
 import { links } from '@/lib/links';
 import { BurndownChart } from './BurndownChart';
@@ -45,9 +45,10 @@ export const BurndownCard = memo(function BurndownCard({ view }: { view: SprintV
           <Text variant="meta">{formatDayRange(sprint.startDate, sprint.endDate)}</Text>
         </Column>
         {isOpen && (
-          <Button
+          <IconButton
             look="ghost"
-            title={t('burndown.board')}
+            icon="albums"
+            label={t('burndown.board')}
             onPress={() => router.push(links.board(sprint.id))}
           />
         )}

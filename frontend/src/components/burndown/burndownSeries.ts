@@ -4,16 +4,16 @@ import type { SprintView } from '@cockpit/core/schemas/sprintView';
 import type { ChartData, Series } from '@/components/charts/DayChart';
 import { t } from '@/lib/i18n';
 
-/** From today's point down to zero on the forecast day, flat on days off, for as far as the chart goes. */
+/** From today's point down to zero at the pace so far, with today's work counted by tomorrow. */
 function forecastValues({ sprint, burndown, today }: SprintView, forecast: Forecast): Series['values'] {
   const isWorkingDay = workingDayTest(sprint);
-  const steps = forecast.workingDaysNeeded - (isWorkingDay(today) ? 1 : 0);
-  let left = steps;
+  let [left, hasLanded] = [burndown.remaining, false];
   const values = burndown.days.map(({ date }) => {
-    if (date <= today) return date === today ? burndown.remaining : null;
-    if (left === 0) return null;
-    if (isWorkingDay(date)) left -= 1;
-    return (burndown.remaining * left) / steps;
+    if (date < today || hasLanded) return null;
+    if (isWorkingDay(date)) left = Math.max(left - forecast.pointsPerDay, 0);
+    if (date === today) return burndown.remaining;
+    hasLanded = left === 0;
+    return left;
   });
   return [null, ...values];
 }

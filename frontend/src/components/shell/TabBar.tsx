@@ -28,6 +28,7 @@ function TabNavigator({ reviewCount }: { reviewCount: number }): ReactElement {
       screenOptions={{
         headerShown: false,
         tabBarHideOnKeyboard: true,
+        tabBarLabelPosition: 'below-icon',
         tabBarActiveTintColor: colors.violet,
         tabBarInactiveTintColor: colors.muted,
         tabBarStyle: [styles.bar, { height: BAR_HEIGHT + bottom }],
@@ -49,5 +50,12 @@ export function TabBar(): ReactElement {
 
 const styles = StyleSheet.create({
   bar: { backgroundColor: colors.ground, borderTopWidth: 1, borderTopColor: colors.edge, paddingTop: 2 },
-  badge: { ...typography.tag, lineHeight: 17, color: colors.white, backgroundColor: colors.violetStrong },
+  badge: {
+    ...typography.tag,
+    top: -4,
+    end: -10,
+    lineHeight: 17,
+    color: colors.white,
+    backgroundColor: colors.violetStrong,
+  },
 });
