@@ -8,7 +8,7 @@ import type { Rows } from './rows';
 type JsonSchema = z.core.JSONSchema.BaseSchema;
 type Input = Record<string, unknown>;
 
-const TEXTS = ['Sample text', '12', 'EUR', '123456', 'someone@example.com', 'Europe/Paris'];
+const TEXTS = ['Sample text', '12', 'EUR', '123456', 'someone@example.com', 'Europe/Paris', 'true'];
 const PEOPLE = /^(user|assignee|reviewer|author|actor)Id$/;
 const TABLES_BY_WORD: Record<string, TableName> = {
   designItem: 'designs',
@@ -30,9 +30,10 @@ function rowsFor(field: string, route: string, rows: Rows) {
     : (TABLES_BY_WORD[word] ??
       names.find((name) => name === `${word}s`) ??
       names.find((name) => name.startsWith(word)));
-  return table
-    ? rows[table].filter((row) => row.state !== 'draft').toSorted((a, b) => Number(a.seq) - Number(b.seq))
-    : [];
+  const closed = rows.sprints.filter(({ state }) => state === 'closed').map(({ id }) => id);
+  return (table ? rows[table] : [])
+    .filter(({ id, sprintId, state }) => state !== 'draft' && !closed.includes(sprintId ?? id))
+    .toSorted((a, b) => Number(a.seq) - Number(b.seq));
 }
 
 function candidates(schema: JsonSchema, field: string, route: string, rows: Rows, today: string): unknown[] {
