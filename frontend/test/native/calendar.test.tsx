@@ -7,11 +7,6 @@ import type { CalendarLink, CalendarMemory } from '@/services/calendar/types';
 import { startPhone, type FakePhone } from './support/fakeCalendar';
 import { renderApp, USUAL_NOW } from './support/renderApp';
 
-jest.mock('expo-calendar/build/ExpoCalendar', () => ({
-  __esModule: true,
-  default: jest.requireActual('./support/fakeCalendar').nativeCalendar,
-}));
-
 const THREE = '2027-03-12T15:00:00.000Z';
 const FOUR = '2027-03-12T16:00:00.000Z';
 
@@ -206,4 +201,14 @@ describe('on Today', () => {
     await waitFor(() => expect(phone.entries).toEqual([]));
     expect(await screen.findByText(/was cancelled and taken out of your calendar/)).toBeOnTheScreen();
   });
+});
+
+it('the agenda adds a whole sprint, and then offers the choice of calendar', async () => {
+  await renderApp('/agenda');
+  fireEvent.press(await screen.findByText(/^Add all of .*Sprint 14/));
+  fireEvent.press(await screen.findByLabelText('Calendar: Work (Account)'));
+  fireEvent.press(await screen.findByText('Family (Account)'));
+  await waitFor(() =>
+    expect(phone.entries.map(({ calendarId }) => calendarId)).toEqual(['Family', 'Family', 'Family']),
+  );
 });
