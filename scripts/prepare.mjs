@@ -1,7 +1,8 @@
 // npm runs this before it packs the project, also when it installs it from a git URL, and after an install here.
 import { spawnSync } from 'node:child_process';
-import { realpathSync } from 'node:fs';
+import { existsSync, realpathSync } from 'node:fs';
 import { sep } from 'node:path';
+import { markInstalled } from './installStamp.mjs';
 
 const startedHere = `${realpathSync(process.env.INIT_CWD ?? '.')}${sep}`.startsWith(`${process.cwd()}${sep}`);
 
@@ -16,4 +17,7 @@ if (!startedHere || ['pack', 'publish'].includes(process.env.npm_command)) {
     stdio: ['ignore', process.stderr, 'inherit'],
   });
   process.exit(status ?? 1);
+} else if (existsSync('node_modules/tsx') && !process.env.npm_config_package_lock_only) {
+  // A whole install has just ended, so the next command needn't repeat it.
+  markInstalled();
 }

@@ -15,6 +15,9 @@ const oneLine = (pattern: RegExp) => ({
   stderr: expect.stringMatching(new RegExp(`^.*${pattern.source}.*\n$`)),
 });
 
+/** Node's option to run this code before the server's own. */
+const preload = (code: string) => `--import=data:text/javascript,${encodeURIComponent(code)}`;
+
 it('says what it is and how to use it', async () => {
   expect((await runCli(['--version'])).stdout).toBe(`${version}\n`);
   expect((await runCli(['--help'])).stdout).toMatch(/serve[^]+demo[^]+backup[^]+restore[^]+reset-password/);
@@ -44,7 +47,7 @@ it('gives one line for a data folder that belongs to someone else', async () => 
     const { mkdirSync } = fs;
     fs.mkdirSync = (...args) => { if (process.getuid() === 0) process.setuid('nobody'); return mkdirSync(...args); };
     syncBuiltinESMExports();`;
-  const NODE_OPTIONS = `--import=data:text/javascript,${encodeURIComponent(dropRoot)}`;
+  const NODE_OPTIONS = preload(dropRoot);
   expect(await runCli(['serve'], { DATA_DIR, NODE_OPTIONS })).toEqual(oneLine(/EACCES.*DATA_DIR/));
 });
 
@@ -73,6 +76,17 @@ it('prints two sign-ins that work for the demo, and keeps it out of the real dat
     expect((await person.call('GET /today')).sprints).not.toHaveLength(0);
   }
   expect(existsSync(DATA_DIR)).toBe(false);
+});
+
+it('opens no connection of its own under default settings', async () => {
+  const NODE_OPTIONS = preload(`import { subscribe } from 'node:diagnostics_channel';
+    for (const name of ['net.client.socket', 'udp.socket', 'undici:request:create']) subscribe(name, () => console.error(name));`);
+  const server = await startProcess({ DATA_DIR: scratchFolder(), NODE_OPTIONS });
+  const { member } = await formTeam(server);
+  await connectSocket(server, member);
+  await server.client().call('POST /auth/code', { email: member.email });
+  await member.call('GET /today');
+  expect(await server.stop()).toMatchObject({ code: 0, stderr: '' });
 });
 
 it('resets a password while the server runs, and signs that person out', async () => {
