@@ -17,7 +17,7 @@ import { t } from '@/lib/i18n';
 import { ExplainedError } from '@/lib/problems';
 import { currentWorkspace } from '@/store/account';
 import { useClock } from '@/store/clock';
-import { showSnack } from '@/store/snackbar';
+import { offerUndo, showSnack } from '@/store/snackbar';
 import { taskChange } from './useTaskEdits';
 
 export type FocusDraft = Pick<FocusItem, 'refType' | 'refId' | 'text'>;
@@ -29,10 +29,6 @@ interface LinkedTask {
 
 const focusDay = (): Day => useClock.getState().deviceDay;
 const placed = ({ item, to }: Placement): RowChange => updated('focusItems', item, to);
-
-function offerUndo(message: string, undo: () => void): void {
-  showSnack({ message, action: { label: t('common.undo'), onPress: undo } });
-}
 
 /** Today knows only the tasks of active sprints. */
 export function linkedTask({ sprints }: Today, { refType, refId }: FocusItem): LinkedTask | undefined {

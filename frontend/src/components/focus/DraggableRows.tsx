@@ -1,4 +1,4 @@
-import { useLayoutEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useLayoutEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
@@ -41,8 +41,11 @@ interface DraggableRowProps extends Pick<RowsProps, 'onMove'> {
   children(handle: ReactNode): ReactNode;
 }
 
-function DraggableRow({ index, spans, drag, onMove, onMeasure, children }: DraggableRowProps): ReactElement {
-  const offset = useSharedValue(0);
+type HandleProps = Pick<DraggableRowProps, 'index' | 'spans' | 'drag' | 'onMove'> & {
+  offset: SharedValue<number>;
+};
+
+function Handle({ index, spans, drag, offset, onMove }: HandleProps): ReactElement {
   const sum = (part: number[]): number => part.reduce((total, span) => total + span, 0);
   const highest = -sum(spans.slice(0, index)) - ROW_GAP;
   const lowest = sum(spans.slice(index + 1)) + ROW_GAP;
@@ -70,6 +73,20 @@ function DraggableRow({ index, spans, drag, onMove, onMeasure, children }: Dragg
       else drag.set(null);
     });
 
+  return (
+    <GestureDetector gesture={pan} touchAction="none">
+      <Grip testID="drag-handle" />
+    </GestureDetector>
+  );
+}
+
+function DraggableRow({ index, spans, drag, onMove, onMeasure, children }: DraggableRowProps): ReactElement {
+  const offset = useSharedValue(0);
+  const handle = useMemo(
+    () => <Handle index={index} spans={spans} drag={drag} offset={offset} onMove={onMove} />,
+    [index, spans, drag, offset, onMove],
+  );
+
   const motion = useAnimatedStyle(() => {
     const current = drag.get();
     const isLifted = current?.from === index;
@@ -91,11 +108,7 @@ function DraggableRow({ index, spans, drag, onMove, onMeasure, children }: Dragg
       style={[styles.row, motion]}
       onLayout={({ nativeEvent }) => onMeasure(nativeEvent.layout.height)}
     >
-      {children(
-        <GestureDetector gesture={pan} touchAction="none">
-          <Grip testID="drag-handle" />
-        </GestureDetector>,
-      )}
+      {children(handle)}
     </Animated.View>
   );
 }
@@ -104,10 +117,10 @@ function DraggableRow({ index, spans, drag, onMove, onMeasure, children }: Dragg
 export function DraggableRows({ items, renderRow, onMove }: RowsProps): ReactElement {
   const drag = useSharedValue<Drag | null>(null);
   const [heights, setHeights] = useState<Record<string, number>>({});
-  const spans = items.map(({ id }) => (heights[id] ?? 0) + ROW_GAP);
+  const order = items.map(({ id }) => id).join();
+  const spans = useMemo(() => order.split(',').map((id) => (heights[id] ?? 0) + ROW_GAP), [order, heights]);
 
   // A dropped row stays where it was let go until the list has its new order.
-  const order = items.map(({ id }) => id).join();
   useLayoutEffect(() => drag.set(null), [drag, order]);
 
   return (

@@ -1,40 +1,40 @@
 import type { FocusItem } from '@cockpit/core/schemas/focus';
-import type { Today } from '@cockpit/core/schemas/today';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card, Column, Icon, Tap, Text } from '@/components/ui';
-import { linkedTask, moveFocusItem, toggleFocusItem } from '@/hooks/useFocusEdits';
 import { useIsOffline } from '@/hooks/useIsOffline';
-import { useProjects } from '@/hooks/useProjects';
 import { useUnsent } from '@/hooks/useUnsentEdits';
 import { feel } from '@/services/haptics';
 import { space, tints } from '@/theme';
-import { describeTask } from './describeTask';
 
-interface FocusRowProps {
-  today: Today;
-  item: FocusItem;
-  index: number;
-  handle: ReactNode;
-  onOpen(): void;
+export interface FocusRowActions {
+  toggle(item: FocusItem): void;
+  moveBy(item: FocusItem, step: number): void;
+  open(item: FocusItem): void;
 }
 
-export function FocusRow({ today, item, index, handle, onOpen }: FocusRowProps): ReactElement {
+interface FocusRowProps {
+  item: FocusItem;
+  /** What it is linked to, or nothing. */
+  note: string;
+  isFirst: boolean;
+  isLast: boolean;
+  handle: ReactNode;
+  actions: FocusRowActions;
+}
+
+/** Its props stay the same through a tick of another row, so only the ticked one is drawn again. */
+export const FocusRow = memo(function FocusRow(props: FocusRowProps): ReactElement {
+  const { item, note, isFirst, isLast, handle, actions } = props;
   const { t } = useTranslation();
-  const projects = useProjects().data?.items;
   const isOffline = useIsOffline();
   const isUnsent = useUnsent((edits) => isOffline && edits.some(({ input }) => input.id === item.id));
-  const task = linkedTask(today, item)?.task;
-  const notes = [
-    task ? describeTask(task, projects) : item.refType !== 'free' && t(`focus.kinds.${item.refType}`),
-    item.done && task && task.status !== 'done' && t('focus.kinds.doneForToday'),
-    isUnsent && t('common.pending'),
-  ].filter(Boolean);
+  const notes = [note, isUnsent && t('common.pending')].filter(Boolean);
   const moves = [
-    { name: 'moveUp', label: t('focus.item.moveUp'), to: index - 1 },
-    { name: 'moveDown', label: t('focus.item.moveDown'), to: index + 1 },
-  ].filter(({ to }) => today.focus[to]);
+    ...(isFirst ? [] : [{ name: 'moveUp', label: t('focus.item.moveUp') }]),
+    ...(isLast ? [] : [{ name: 'moveDown', label: t('focus.item.moveDown') }]),
+  ];
 
   return (
     <Card style={[styles.card, item.done && styles.doneCard]}>
@@ -43,13 +43,12 @@ export function FocusRow({ today, item, index, handle, onOpen }: FocusRowProps):
         aria-checked={item.done}
         label={item.text}
         style={styles.tick}
-        accessibilityActions={moves.map(({ name, label }) => ({ name, label }))}
-        onAccessibilityAction={({ nativeEvent }) => {
-          const move = moves.find(({ name }) => name === nativeEvent.actionName);
-          if (move) moveFocusItem(today, index, move.to);
-        }}
+        accessibilityActions={moves}
+        onAccessibilityAction={({ nativeEvent }) =>
+          actions.moveBy(item, nativeEvent.actionName === 'moveUp' ? -1 : 1)
+        }
         onPress={() => {
-          toggleFocusItem(today, item);
+          actions.toggle(item);
           feel('tap');
         }}
       >
@@ -59,7 +58,11 @@ export function FocusRow({ today, item, index, handle, onOpen }: FocusRowProps):
           color={item.done ? 'success' : 'violet'}
         />
       </Tap>
-      <Tap label={t('focus.item.options', { text: item.text })} onPress={onOpen} style={styles.body}>
+      <Tap
+        label={t('focus.item.options', { text: item.text })}
+        onPress={() => actions.open(item)}
+        style={styles.body}
+      >
         <Column gap="none" fill>
           <Text
             variant="row"
@@ -76,7 +79,7 @@ export function FocusRow({ today, item, index, handle, onOpen }: FocusRowProps):
       {handle}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', padding: 0, gap: 0 },

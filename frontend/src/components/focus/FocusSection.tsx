@@ -1,17 +1,40 @@
 import type { FocusItem } from '@cockpit/core/schemas/focus';
 import type { Today } from '@cockpit/core/schemas/today';
-import { useState, type ReactElement } from 'react';
+import { useLayoutEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, Card, Icon, Row, Section, Text } from '@/components/ui';
-import { clearDoneItems, moveFocusItem } from '@/hooks/useFocusEdits';
+import { clearDoneItems, linkedTask, moveFocusItem, toggleFocusItem } from '@/hooks/useFocusEdits';
+import { useProjects } from '@/hooks/useProjects';
 import { sizes } from '@/theme';
 import { AllDoneNotice } from './AllDoneNotice';
+import { describeTask } from './describeTask';
 import { FocusItemSheet } from './FocusItemSheet';
-import { FocusRow } from './FocusRow';
+import { FocusRow, type FocusRowActions } from './FocusRow';
 import { QuickAdd } from './QuickAdd';
 import { SortableRows } from './SortableRows';
 import { WaitingItems } from './WaitingItems';
+
+/** The same functions on every render, each acting on the latest list. */
+function useRowActions(
+  today: Today,
+  setOpenId: (id: string) => void,
+): FocusRowActions & { move(from: number, to: number): void } {
+  const latest = useRef(today);
+  useLayoutEffect(() => void (latest.current = today), [today]);
+  return useMemo(
+    () => ({
+      toggle: (item) => toggleFocusItem(latest.current, item),
+      open: ({ id }) => setOpenId(id),
+      move: (from, to) => moveFocusItem(latest.current, from, to),
+      moveBy({ id }, step) {
+        const from = latest.current.focus.findIndex((item) => item.id === id);
+        moveFocusItem(latest.current, from, from + step);
+      },
+    }),
+    [setOpenId],
+  );
+}
 
 export function FocusSection({ today }: { today: Today }): ReactElement {
   const { t } = useTranslation();
@@ -19,6 +42,17 @@ export function FocusSection({ today }: { today: Today }): ReactElement {
   const [openId, setOpenId] = useState<string | null>(null);
   const opened = focus.find(({ id }) => id === openId);
   const done = focus.filter((item) => item.done).length;
+  const projects = useProjects().data?.items;
+  const actions = useRowActions(today, setOpenId);
+
+  function noteOn(item: FocusItem): string {
+    const task = linkedTask(today, item)?.task;
+    if (!task) return item.refType === 'free' ? '' : t(`focus.kinds.${item.refType}`);
+    const isDoneForToday = item.done && task.status !== 'done';
+    return [describeTask(task, projects), ...(isDoneForToday ? [t('focus.kinds.doneForToday')] : [])].join(
+      ' · ',
+    );
+  }
 
   const summary = (
     <Row style={styles.summary}>
@@ -39,14 +73,15 @@ export function FocusSection({ today }: { today: Today }): ReactElement {
       ) : (
         <SortableRows<FocusItem>
           items={focus}
-          onMove={(from, to) => moveFocusItem(today, from, to)}
+          onMove={actions.move}
           renderRow={(item, index, handle) => (
             <FocusRow
-              today={today}
               item={item}
-              index={index}
+              note={noteOn(item)}
+              isFirst={index === 0}
+              isLast={index === focus.length - 1}
               handle={handle}
-              onOpen={() => setOpenId(item.id)}
+              actions={actions}
             />
           )}
         />

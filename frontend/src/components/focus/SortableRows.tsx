@@ -2,11 +2,13 @@ import { lazy, Suspense, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Grip, ROW_GAP, type RowsProps } from './rowParts';
 
+const stillGrip = <Grip />;
+
 function StillRows({ items, renderRow }: RowsProps): ReactElement {
   return (
     <View style={{ gap: ROW_GAP }}>
       {items.map((item, index) => (
-        <View key={item.id}>{renderRow(item, index, <Grip />)}</View>
+        <View key={item.id}>{renderRow(item, index, stillGrip)}</View>
       ))}
     </View>
   );

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
@@ -6,13 +7,16 @@ import { useIsOffline } from '@/hooks/useIsOffline';
 import { useWorkspace } from '@/hooks/useWorkspace';
 import { sendableEdits, type Edit } from '@/lib/edits/edit';
 import { links } from '@/lib/links';
+import { uploadLaneOf } from '@/lib/uploads';
 import { FixEditSheet } from './FixEditSheet';
 import { RefusedEditCard } from './RefusedEditCard';
 import { useEditAge } from './useEditAge';
 
 export function OutboxScreen(): ReactElement {
   const { t } = useTranslation();
-  const { queue } = useWorkspace();
+  const workspace = useWorkspace();
+  const { queue } = workspace;
+  const uploads = useStore(uploadLaneOf(workspace).store, (lane) => lane.uploads);
   const { edits, isDelayed } = useStore(queue.store);
   const isOffline = useIsOffline();
   const ageOf = useEditAge();
@@ -23,7 +27,7 @@ export function OutboxScreen(): ReactElement {
 
   return (
     <Screen title={t('offline.outbox.title')} subtitle={t('offline.outbox.subtitle')} parent={links.today}>
-      {edits.length === 0 && (
+      {edits.length + uploads.length === 0 && (
         <EmptyState
           icon="cloud-done"
           title={t('offline.outbox.emptyTitle')}
@@ -55,6 +59,20 @@ export function OutboxScreen(): ReactElement {
               title={edit.label}
               subtitle={ageOf(edit)}
               badges={[!sendable.has(edit) && { text: t('offline.outbox.held'), tone: 'warning' }]}
+            />
+          ))}
+        </Section>
+      )}
+      {uploads.length > 0 && (
+        <Section title={t('offline.outbox.uploads')} icon="image">
+          {uploads.map(({ design, refusal }) => (
+            <ListRow
+              key={design.id}
+              icon="image"
+              tone={refusal ? 'danger' : 'muted'}
+              title={design.title}
+              subtitle={refusal?.message ?? t('common.pending')}
+              onPress={() => router.push(links.room(design.projectId, 'designs'))}
             />
           ))}
         </Section>

@@ -9,6 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useWorkspace } from '@/hooks/useWorkspace';
 import { links } from '@/lib/links';
+import { uploadLaneOf } from '@/lib/uploads';
 import { space, tints, type Tone } from '@/theme';
 
 interface StripProps {
@@ -47,14 +48,19 @@ function Strip({ tone, icon, title, detail, opensOutbox }: StripProps): ReactEle
 /** Says when what is on screen is not what the server has, or can't be kept. */
 export function StatusBanner(): ReactElement {
   const { t } = useTranslation();
-  const { queue, persistence, demo } = useWorkspace();
+  const workspace = useWorkspace();
+  const { queue, persistence, demo } = workspace;
   const isOffline = useIsOffline();
   const trouble = useStore(persistence.trouble);
   const refused = useStore(queue.store, ({ edits }) => edits.filter(({ refusal }) => refusal).length);
   // Online, an edit is gone in a moment, and showing it would make the screen jump.
-  const waiting = useStore(queue.store, ({ edits, isDelayed }) =>
+  const waitingEdits = useStore(queue.store, ({ edits, isDelayed }) =>
     isOffline || isDelayed ? edits.filter(({ refusal }) => !refusal).length : 0,
   );
+  const waitingUploads = useStore(uploadLaneOf(workspace).store, ({ uploads }) =>
+    isOffline ? uploads.length : 0,
+  );
+  const waiting = waitingEdits + waitingUploads;
 
   return (
     <View aria-live="polite">
