@@ -28,6 +28,8 @@ test('a member adds, finds and moves tasks, and the Lead sees it', async ({ serv
   await page.getByRole('checkbox', { name: 'Mine' }).click();
 
   await page.getByRole('button', { name: 'Start Seat map' }).click();
+  await page.getByRole('button', { name: 'Undo' }).click();
+  await page.getByRole('button', { name: 'Start Seat map' }).click();
   await checkScreen(page, 'board-moved');
   await page.getByLabel('Search tasks').fill('app 1');
   await page.getByRole('button', { name: 'Finish Seat map' }).click();
@@ -61,6 +63,9 @@ test('a task’s sheet estimates, assigns, blocks, moves and deletes it', async 
     assigneeId: member.id,
     blockedReason: 'No deck plan yet',
   });
+
+  const today = await open(lead);
+  await expect(today.getByRole('heading', { name: 'Blocked work' })).toBeVisible();
 
   await page.getByRole('button', { name: /^Sprint:/ }).click();
   await page.getByRole('radio', { name: 'Sprint 2' }).click();

@@ -100,7 +100,10 @@ test('a project, its sprint and a task are made offline, and the start shows as 
   await expect.poll(async () => (await lead.call('GET /today')).sprints[0]?.burndown.remaining).toBe(15);
 });
 
-test('a Lead edits a sprint, then deletes and restores its project', async ({ server, open }) => {
+test('a Lead edits a sprint and deletes another, then deletes and restores the project', async ({
+  server,
+  open,
+}) => {
   const page = await open(await (await withSampleTeam(server))('maya'), '/projects');
   await expect(text(page, /18 of \d+ points done/)).toBeVisible();
   await checkScreen(page, 'projects');
@@ -117,6 +120,13 @@ test('a Lead edits a sprint, then deletes and restores its project', async ({ se
   await checkScreen(page, 'sprint-editor');
   await button(page, 'Back').click();
   await expect(text(page, '42 committed').first()).toBeVisible();
+
+  await button(page, /^Sprint 12/).click();
+  await button(page, 'Delete sprint').click();
+  await expect(text(page, /This deletes its chart, 6 tasks/)).toBeVisible();
+  await button(page, 'Delete').click();
+  await expect(button(page, /^Sprint 13/)).toBeVisible();
+  await expect(button(page, /^Sprint 12/)).toBeHidden();
 
   await button(page, 'Edit project').click();
   await checkScreen(page, 'project-form');

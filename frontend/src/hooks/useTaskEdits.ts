@@ -7,7 +7,7 @@ import { confirmDelete } from '@/lib/confirmations';
 import { queueEdit, saveEdit, unsentStamp, type EditDetails } from '@/lib/edits';
 import { t } from '@/lib/i18n';
 import { currentMoment } from '@/store/clock';
-import { showSnack } from '@/store/snackbar';
+import { offerUndo, showSnack } from '@/store/snackbar';
 
 export type TaskDraft = Pick<Task, 'title' | 'points' | 'assigneeId' | 'status'>;
 
@@ -29,11 +29,18 @@ export async function addTask(sprint: Sprint, draft: TaskDraft): Promise<void> {
     releaseId: null,
     ...taskTransition({ status: 'todo' }, draft, currentMoment(sprint.timeZone)),
   };
-  await saveEdit('POST /tasks', { id: task.id, sprintId: sprint.id, ...draft }, { label: t('tasks.edits.create', { title: task.title }), changes: [created('tasks', task)] });
+  await saveEdit(
+    'POST /tasks',
+    { id: task.id, sprintId: sprint.id, ...draft },
+    { label: t('tasks.edits.create', { title: task.title }), changes: [created('tasks', task)] },
+  );
 }
 
 function detailsOf(task: Task, changes: TaskChanges, timeZone: string): EditDetails {
-  return { label: t('tasks.edits.change', { title: task.title }), changes: [taskChange(task, changes, timeZone)] };
+  return {
+    label: t('tasks.edits.change', { title: task.title }),
+    changes: [taskChange(task, changes, timeZone)],
+  };
 }
 
 export async function saveTask(task: Task, changes: TaskChanges, timeZone: string): Promise<void> {
@@ -50,15 +57,22 @@ export function advanceTask(task: Task, timeZone: string): void {
   const next = nextStatus[status];
   queueTaskChange(task, { status: next }, timeZone);
   const back = blockedReason ? { status, blockedReason } : { status };
-  const undo = { label: t('common.undo'), onPress: () => queueTaskChange({ ...task, status: next }, back, timeZone) };
-  showSnack({ message: t(`tasks.advanced.${status}`, { title }), action: status === 'done' ? undefined : undo });
+  const message = t(`tasks.advanced.${status}`, { title });
+  if (status === 'done') showSnack({ message });
+  else offerUndo(message, () => queueTaskChange({ ...task, status: next }, back, timeZone));
 }
 
 /** Asks first, and answers whether it went ahead. */
 export async function deleteTask(task: Task, sprint: Sprint): Promise<boolean> {
   const isCounted = task.status === 'done' && sprint.state !== 'closed' && task.points > 0;
-  const effect = isCounted ? t('tasks.delete.effectOnChart', { count: task.points }) : t('tasks.delete.effect');
+  const effect = isCounted
+    ? t('tasks.delete.effectOnChart', { count: task.points })
+    : t('tasks.delete.effect');
   if (!(await confirmDelete(t('tasks.delete.question', { title: task.title }), effect))) return false;
-  queueEdit('DELETE /tasks/:id', { id: task.id }, { label: t('tasks.edits.delete', { title: task.title }), changes: [removed('tasks', task)] });
+  queueEdit(
+    'DELETE /tasks/:id',
+    { id: task.id },
+    { label: t('tasks.edits.delete', { title: task.title }), changes: [removed('tasks', task)] },
+  );
   return true;
 }
