@@ -116,6 +116,72 @@ test('an upload waits offline, outlives a restart, and a refusal names its cause
   expect(items).toMatchObject([{ title: 'Checkout', imageWidth: 128 }]);
 });
 
+test('a run, its bug and two saves of a doc wait while no write gets through', async ({ server, open }) => {
+  const { lead, member, project } = await formTeam(server);
+  const projectId = project.id;
+  const release = await lead.call('POST /releases', { projectId, version: '2.4', targetDate: '2027-03-12' });
+  const testCase = await member.call('POST /test-cases', {
+    projectId,
+    title: 'Boarding',
+    steps: ['Buy', 'Scan'],
+  });
+  const doc = await member.call('POST /docs', { projectId, kind: 'note', title: 'Call', body: 'First' });
+  const [runs, docs] = [
+    await open(member, `/test-case/${testCase.id}`),
+    await open(member, `/doc/${doc.id}`),
+  ];
+  await expect(shown(runs, 'Nobody has run this yet.')).toBeVisible();
+  await expect(shown(docs, 'First')).toBeVisible();
+  for (const page of [runs, docs]) {
+    await page.route('**/api/**', (route) =>
+      route.request().method() === 'GET' ? route.continue() : route.abort(),
+    );
+  }
+
+  await button(runs, 'Run').click();
+  await button(runs, 'Pass').click();
+  await expect(shown(runs, 'Step 2 of 2')).toBeVisible();
+  await button(runs, 'Fail').click();
+  await button(runs, 'Log bug').click();
+  await runs.getByRole('button', { name: /^Release/ }).click();
+  await runs.getByRole('radio', { name: /2\.4/ }).click();
+  await button(runs, 'Save bug').click();
+  await expect(button(runs, 'Save bug')).toBeHidden();
+  for (const text of ['Second', 'Third']) {
+    await button(docs, 'Edit').click();
+    await box(docs, 'Text').fill(text);
+    await button(docs, 'Save').click();
+    await expect(box(docs, 'Text')).toBeHidden();
+    await expect(shown(docs, text)).toBeVisible();
+  }
+
+  for (const page of [runs, docs]) {
+    await page.unroute('**/api/**');
+    await page.reload();
+  }
+  await expect
+    .poll(async () => (await member.call('GET /bugs')).items)
+    .toMatchObject([{ releaseId: release.id, sourceRunId: expect.any(String) }]);
+  const { items } = await member.call('GET /test-runs', { testCaseId: testCase.id });
+  expect(items).toMatchObject([{ results: ['pass', 'fail'] }]);
+  await expect
+    .poll(() => member.call('GET /docs/:id', { id: doc.id }))
+    .toMatchObject({ body: 'Third', conflictedCopies: [] });
+});
+
+test('the demo answers an upload with its bundled mockup', async ({ open }) => {
+  const page = await open(null);
+  await button(page, 'Try the demo').click();
+  await page.getByRole('tab', { name: 'Projects' }).click();
+  await page.getByRole('button', { name: /Ferry app/ }).click();
+  await page.getByRole('button', { name: /Design Room/ }).click();
+  await button(page, 'New design').click();
+  await chooseFile(page, 'Files', 'Checkout.png', await twoColours().png().toBuffer());
+  await expect(box(page, 'Title')).toHaveValue('Checkout');
+  await button(page, 'Upload').click();
+  await expectLoaded(page, 'Checkout');
+});
+
 test('a doc keeps a draft on leaving, and both texts on a conflict', async ({ server, open }) => {
   const { lead, member, project } = await formTeam(server);
   const page = await open(member, `/project/${project.id}/docs`);

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text } from '@/components/ui';
-import { colors, radius } from '@/theme';
+import { colors, radius, space } from '@/theme';
 
 export function PinMark({ number, resolved }: { number: number; resolved: boolean }): ReactElement {
   return (
@@ -21,11 +21,11 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     minWidth: 28,
     height: 28,
-    paddingHorizontal: 3,
+    paddingHorizontal: space.xs,
     borderRadius: radius.round,
     borderWidth: 2,
     borderColor: colors.white,
     backgroundColor: colors.violetStrong,
   },
-  resolved: { backgroundColor: colors.edge },
+  resolved: { paddingRight: space.sm, backgroundColor: colors.edge },
 });

@@ -2,9 +2,9 @@ import { ApiError, type ErrorBody } from '@cockpit/core/api/errors';
 import type { DesignFields } from '@cockpit/core/schemas/designs';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Shelf } from '../deviceStorage';
+import { classifyFailure, retryDelay } from '../edits/failures';
 
 const UPLOAD_KEY = 'upload.v1.';
-const RETRY_MS = { first: 2_000, longest: 60_000 };
 
 /** A design whose image is still on the device. */
 export interface Upload {
@@ -35,10 +35,6 @@ export interface UploadLane {
   discard(id: string): Promise<void>;
   /** Returns the way to stop. */
   start(): () => void;
-}
-
-function isRefusal(error: unknown): error is ApiError {
-  return error instanceof ApiError && error.status < 500 && ![401, 429].includes(error.status);
 }
 
 /** Uploads go one at a time, apart from the edit queue, so that a slow one holds up no edit. */
@@ -80,7 +76,7 @@ export function createUploadLane(options: LaneOptions): UploadLane {
       await drop(id);
     } catch (error) {
       if (signal.aborted) return;
-      if (!isRefusal(error)) throw error;
+      if (!(error instanceof ApiError) || classifyFailure(error) !== 'refused') throw error;
       await keep({ ...upload, refusal: error.body });
       options.onRefused(error.body);
     } finally {
@@ -97,9 +93,9 @@ export function createUploadLane(options: LaneOptions): UploadLane {
     }
   }
 
-  function retryLater(): void {
+  function retryLater(error: unknown): void {
     if (!isStarted) return;
-    retry ??= setTimeout(sendNow, Math.min(RETRY_MS.first * 2 ** failures++, RETRY_MS.longest));
+    retry ??= setTimeout(sendNow, retryDelay(failures++, error));
   }
 
   function wake(): void {
