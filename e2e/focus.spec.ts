@@ -28,7 +28,13 @@ test('a task goes from a suggestion to done, and Undo reopens it', async ({ serv
   await box.pressSequentially('CAFE');
   await press(page, 'Add to focus: Café menu');
   await expect(box).toHaveValue('');
-  await focusItem(page, 'Café menu').click();
+  await expect(page.getByTestId('drag-handle')).toHaveCount(1);
+  const progressInSameFrame = await focusItem(page, 'Café menu').evaluate(async (checkbox: HTMLElement) => {
+    checkbox.click();
+    await Promise.resolve();
+    return document.querySelector('[role=progressbar][aria-label=Progress]')?.textContent;
+  });
+  expect(progressInSameFrame).toBe('25%');
   await expect(page.getByText('That’s everything for today')).toBeVisible();
   await press(page, 'Undo');
   await expect(focusItem(page, 'Café menu')).not.toBeChecked();
