@@ -27,6 +27,13 @@ async function precompress(file: string, quality: number): Promise<void> {
   );
 }
 
+/** The app fetches the chunk that lazy chunks share only when it needs one: see lib/sharedChunk.web.ts. */
+async function deferSharedChunk(folder: string): Promise<void> {
+  const page = join(folder, 'index.html');
+  const html = await readFile(page, 'utf8');
+  await writeFile(page, html.replace(/<script src="([^"]*__common[^"]*)" defer><\/script>/, '<meta name="shared-chunk" content="$1">'));
+}
+
 /** Its text changes with any file of the build, which is what makes browsers fetch the new shell. */
 async function writeServiceWorker(folder: string): Promise<void> {
   const shellFiles = filesUnder(folder).filter((file) => !/(\.map|metadata\.json)$/.test(file));
@@ -47,6 +54,7 @@ export function buildWeb(): Promise<void> {
   return buildIfStale({ output: 'dist/web', inputs, settings }, async (folder) => {
     console.log('Building the web app. The first time takes a minute or two.');
     runExpo(['export', '--platform', 'web', '--output-dir', folder]);
+    await deferSharedChunk(folder);
     await writeServiceWorker(folder);
     const compressible = filesUnder(folder).filter((file) => /\.(js|css|html|json|ttf|svg)$/.test(file));
     await Promise.all(compressible.map((file) => precompress(file, quality)));

@@ -78,6 +78,10 @@ export const test = base.extend<Fixtures>({
       if (person) await signInBrowser(context, address, person);
       const page = await context.newPage();
       await page.goto(path);
+      // A test may go offline at once, which a person can't do before the rest of the app has arrived.
+      await page.waitForFunction(() =>
+        ['laterParts', '__common'].every((chunk) => performance.getEntriesByType('resource').some(({ name }) => name.includes(chunk))),
+      );
       return page;
     });
     await Promise.all(contexts.map((context) => context.close()));

@@ -1,1 +1,3 @@
-export { TeamSetupScreen as default } from '@/components/team/TeamSetupScreen';
+import { laterScreen } from '@/components/shell/later';
+
+export default laterScreen('TeamSetupScreen');

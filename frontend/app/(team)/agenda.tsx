@@ -1,1 +1,3 @@
-export { AgendaScreen as default } from '@/components/events/AgendaScreen';
+import { laterScreen } from '@/components/shell/later';
+
+export default laterScreen('AgendaScreen');

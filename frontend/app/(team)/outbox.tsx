@@ -1,1 +1,3 @@
-export { OutboxScreen as default } from '@/components/offline/OutboxScreen';
+import { laterScreen } from '@/components/shell/later';
+
+export default laterScreen('OutboxScreen');

@@ -1,1 +1,3 @@
-export { SettingsPage as default } from '@/components/settings/SettingsPage';
+import { laterScreen } from '@/components/shell/later';
+
+export default laterScreen('SettingsPage');

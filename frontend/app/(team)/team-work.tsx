@@ -1,1 +1,3 @@
-export { TeamWorkScreen as default } from '@/components/tasks/TeamWorkScreen';
+import { laterScreen } from '@/components/shell/later';
+
+export default laterScreen('TeamWorkScreen');

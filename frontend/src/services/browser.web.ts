@@ -1,4 +1,5 @@
 import type { OtherTabs } from '@/lib/edits/queue';
+import { whenSettled } from '@/lib/whenSettled';
 
 function listen<Name extends keyof WindowEventMap>(
   names: Name[],
@@ -23,5 +24,5 @@ export function onBrowserConnectionChange(listener: () => void): () => void {
 
 /** Only a built app has the worker. Where a browser refuses it, the app still works, but needs the server to open. */
 export function keepAppShell(): void {
-  if (!__DEV__) navigator.serviceWorker?.register('/service-worker.js').catch(() => undefined);
+  if (!__DEV__) whenSettled().then(() => navigator.serviceWorker.register('/service-worker.js')).catch(() => undefined);
 }

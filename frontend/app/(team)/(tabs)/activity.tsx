@@ -1,1 +1,3 @@
-export { ActivityScreen as default } from '@/components/activity/ActivityScreen';
+import { laterScreen } from '@/components/shell/later';
+
+export default laterScreen('ActivityScreen');

@@ -1,1 +1,3 @@
-export { ProjectsScreen as default } from '@/components/projects/ProjectsScreen';
+import { laterScreen } from '@/components/shell/later';
+
+export default laterScreen('ProjectsScreen');

@@ -1,1 +1,3 @@
-export { BugScreen as default } from '@/components/qa/BugScreen';
+import { laterScreen } from '@/components/shell/later';
+
+export default laterScreen('BugScreen');

@@ -1,1 +1,3 @@
-export { BuildScreen as default } from '@/components/builds/BuildScreen';
+import { laterScreen } from '@/components/shell/later';
+
+export default laterScreen('BuildScreen');

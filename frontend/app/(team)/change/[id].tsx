@@ -1,1 +1,3 @@
-export { ChangeRequestScreen as default } from '@/components/changeRequests/ChangeRequestScreen';
+import { laterScreen } from '@/components/shell/later';
+
+export default laterScreen('ChangeRequestScreen');

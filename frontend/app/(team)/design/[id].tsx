@@ -1,1 +1,3 @@
-export { DesignScreen as default } from '@/components/designs/DesignScreen';
+import { laterScreen } from '@/components/shell/later';
+
+export default laterScreen('DesignScreen');

@@ -1,1 +1,3 @@
-export { NewDocScreen as default } from '@/components/docs/NewDocScreen';
+import { laterScreen } from '@/components/shell/later';
+
+export default laterScreen('NewDocScreen');

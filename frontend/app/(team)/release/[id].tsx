@@ -1,1 +1,3 @@
-export { ReleaseScreen as default } from '@/components/releases/ReleaseScreen';
+import { laterScreen } from '@/components/shell/later';
+
+export default laterScreen('ReleaseScreen');

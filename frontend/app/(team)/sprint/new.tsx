@@ -1,1 +1,3 @@
-export { NewSprintScreen as default } from '@/components/sprints/NewSprintScreen';
+import { laterScreen } from '@/components/shell/later';
+
+export default laterScreen('NewSprintScreen');

@@ -1,1 +1,3 @@
-export { TaskSheet as default } from '@/components/tasks/TaskSheet';
+import { later } from '@/components/shell/later';
+
+export default later('TaskSheet');

@@ -1,1 +1,3 @@
-export { TestCaseScreen as default } from '@/components/qa/TestCaseScreen';
+import { laterScreen } from '@/components/shell/later';
+
+export default laterScreen('TestCaseScreen');

@@ -1,1 +1,3 @@
-export { TestRunScreen as default } from '@/components/qa/TestRunScreen';
+import { laterScreen } from '@/components/shell/later';
+
+export default laterScreen('TestRunScreen');

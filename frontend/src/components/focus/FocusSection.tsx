@@ -3,17 +3,19 @@ import type { Today } from '@cockpit/core/schemas/today';
 import { useLayoutEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { later } from '@/components/shell/later';
 import { Button, Card, Icon, Row, Section, Text } from '@/components/ui';
 import { clearDoneItems, linkedTask, moveFocusItem, toggleFocusItem } from '@/hooks/useFocusEdits';
 import { useProjects } from '@/hooks/useProjects';
 import { sizes } from '@/theme';
 import { AllDoneNotice } from './AllDoneNotice';
 import { describeTask } from './describeTask';
-import { FocusItemSheet } from './FocusItemSheet';
 import { FocusRow, type FocusRowActions } from './FocusRow';
 import { QuickAdd } from './QuickAdd';
 import { SortableRows } from './SortableRows';
 import { WaitingItems } from './WaitingItems';
+
+const FocusItemSheet = later('FocusItemSheet');
 
 /** The same functions on every render, each acting on the latest list. */
 function useRowActions(

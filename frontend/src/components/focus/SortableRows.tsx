@@ -1,5 +1,6 @@
 import { lazy, Suspense, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { whenSettled } from '@/lib/whenSettled';
 import { Grip, ROW_GAP, type RowsProps } from './rowParts';
 
 const stillGrip = <Grip />;
@@ -16,7 +17,7 @@ function StillRows({ items, renderRow }: RowsProps): ReactElement {
 
 // The gesture libraries are large, so the list is usable before they arrive, and if they never do.
 const DraggableRows = lazy(() =>
-  import('./DraggableRows').then(
+  whenSettled().then(() => import('./DraggableRows')).then(
     (loaded) => ({ default: loaded.DraggableRows }),
     () => ({ default: StillRows }),
   ),

@@ -2,17 +2,21 @@ import type { ReviewItem } from '@cockpit/core/schemas/reviews';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { platformIcons, signedBadge } from '@/components/builds/badges';
-import { BuildResultSheet, type Settling } from '@/components/builds/BuildResultSheet';
+import type { Settling } from '@/components/builds/BuildResultSheet';
 import { ResultButtons } from '@/components/builds/ResultButtons';
 import { pointsBadge, stateLooks } from '@/components/changeRequests/badges';
 import { DecisionButtons } from '@/components/changeRequests/DecisionButtons';
-import { DecisionSheet, type Deciding } from '@/components/changeRequests/DecisionSheet';
+import type { Deciding } from '@/components/changeRequests/DecisionSheet';
+import { later } from '@/components/shell/later';
 import { Badge, Button, Card, ListRow, Section } from '@/components/ui';
 import { useMembers } from '@/hooks/useMembers';
 import { useProject } from '@/hooks/useProjects';
 import { formatAgo } from '@/lib/format';
 import { openItem } from '@/lib/links';
 import { useClock } from '@/store/clock';
+
+const BuildResultSheet = later('BuildResultSheet');
+const DecisionSheet = later('DecisionSheet');
 
 const SHOWN_AT_FIRST = 4;
 

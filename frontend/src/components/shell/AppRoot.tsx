@@ -17,6 +17,7 @@ import { startClock } from '@/store/clock';
 import { colors } from '@/theme';
 import { loadFonts } from '@/theme/fonts';
 import { GestureRoot } from './GestureRoot';
+import { preloadLaterParts } from './later';
 
 const navigationTheme: Theme = {
   ...DarkTheme,
@@ -39,6 +40,7 @@ export function AppRoot(): ReactElement | null {
     void Promise.allSettled([loadFonts(), useAccount.getState().isRestored || restoreSession()]).then(() => {
       setReady(true);
       SplashScreen.hide();
+ preloadLaterParts();
     });
     return startClock();
   }, []);

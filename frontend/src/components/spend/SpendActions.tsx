@@ -3,10 +3,12 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { later } from '@/components/shell/later';
 import { Button, Row } from '@/components/ui';
 import { useMe } from '@/hooks/useMe';
 import { links } from '@/lib/links';
-import { SpendSheet } from './SpendSheet';
+
+const SpendSheet = later('SpendSheet');
 
 export function SpendActions({
   view,

@@ -1,14 +1,17 @@
 import type { Page } from '@cockpit/core/schemas/pages';
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { later } from '@/components/shell/later';
 import type { PagedRead } from '@/hooks/usePagedRead';
 import { space } from '@/theme';
 import { Button } from './Button';
 import { Column } from './Layout';
 import { Loaded } from './Loaded';
+
+const FlashList = later('FlashList');
 
 export interface ListProps<Item> extends Omit<FlashListProps<Item>, 'data' | 'renderItem' | 'children'> {
   ref?: Ref<FlashListRef<Item>>;

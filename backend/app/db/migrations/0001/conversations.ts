@@ -12,6 +12,6 @@ export const conversations: TableDefinitions = {
       linkTitle: 'text?',
       sentAt: 'text',
     },
-    indexes: [['projectId', 'seq']],
+    indexes: [['projectId', 'seq'], ['linkId']],
   },
 };

@@ -28,7 +28,7 @@ export const ledgers: TableDefinitions = {
       points: 'int?',
       day: 'text',
     },
-    indexes: [['seq'], ['refId', 'seq'], ['sprintId', 'day', 'seq']],
+    indexes: [['seq'], ['refId', 'seq'], ['sprintId', 'day', 'seq'], ['day', 'seq']],
   },
   digestMarks: { owner: 'team', columns: { throughSeq: 'int' } },
 };

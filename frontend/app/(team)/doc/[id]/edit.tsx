@@ -1,1 +1,3 @@
-export { EditDocScreen as default } from '@/components/docs/EditDocScreen';
+import { laterScreen } from '@/components/shell/later';
+
+export default laterScreen('EditDocScreen');

@@ -1,1 +1,3 @@
-export { DocScreen as default } from '@/components/docs/DocScreen';
+import { laterScreen } from '@/components/shell/later';
+
+export default laterScreen('DocScreen');

@@ -1,1 +1,3 @@
-export { BuildCenterScreen as default } from '@/components/builds/BuildCenterScreen';
+import { laterScreen } from '@/components/shell/later';
+
+export default laterScreen('BuildCenterScreen');

@@ -1,1 +1,3 @@
-export { ChangeRequestsScreen as default } from '@/components/changeRequests/ChangeRequestsScreen';
+import { laterScreen } from '@/components/shell/later';
+
+export default laterScreen('ChangeRequestsScreen');

@@ -1,1 +1,3 @@
-export { DesignRoomScreen as default } from '@/components/designs/DesignRoomScreen';
+import { laterScreen } from '@/components/shell/later';
+
+export default laterScreen('DesignRoomScreen');

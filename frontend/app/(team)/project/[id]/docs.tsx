@@ -1,1 +1,3 @@
-export { DocsHubScreen as default } from '@/components/docs/DocsHubScreen';
+import { laterScreen } from '@/components/shell/later';
+
+export default laterScreen('DocsHubScreen');

@@ -1,1 +1,3 @@
-export { ProjectHomeScreen as default } from '@/components/projects/ProjectHomeScreen';
+import { laterScreen } from '@/components/shell/later';
+
+export default laterScreen('ProjectHomeScreen');

@@ -1,1 +1,3 @@
-export { QaScreen as default } from '@/components/qa/QaScreen';
+import { laterScreen } from '@/components/shell/later';
+
+export default laterScreen('QaScreen');

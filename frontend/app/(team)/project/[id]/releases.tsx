@@ -1,1 +1,3 @@
-export { TimelineScreen as default } from '@/components/releases/TimelineScreen';
+import { laterScreen } from '@/components/shell/later';
+
+export default laterScreen('TimelineScreen');

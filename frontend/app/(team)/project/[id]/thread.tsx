@@ -1,1 +1,3 @@
-export { ThreadScreen as default } from '@/components/threads/ThreadScreen';
+import { laterScreen } from '@/components/shell/later';
+
+export default laterScreen('ThreadScreen');

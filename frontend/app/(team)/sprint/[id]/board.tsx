@@ -1,1 +1,3 @@
-export { BoardScreen as default } from '@/components/tasks/BoardScreen';
+import { laterScreen } from '@/components/shell/later';
+
+export default laterScreen('BoardScreen');

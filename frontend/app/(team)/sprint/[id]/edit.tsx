@@ -1,1 +1,3 @@
-export { SprintEditorScreen as default } from '@/components/sprints/SprintEditorScreen';
+import { laterScreen } from '@/components/shell/later';
+
+export default laterScreen('SprintEditorScreen');

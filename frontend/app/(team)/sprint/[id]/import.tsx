@@ -1,1 +1,3 @@
-export { ImportScreen as default } from '@/components/imports/ImportScreen';
+import { laterScreen } from '@/components/shell/later';
+
+export default laterScreen('ImportScreen');

@@ -1,1 +1,3 @@
-export { SprintScreen as default } from '@/components/sprints/SprintScreen';
+import { laterScreen } from '@/components/shell/later';
+
+export default laterScreen('SprintScreen');

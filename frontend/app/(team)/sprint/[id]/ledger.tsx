@@ -1,1 +1,3 @@
-export { LedgerScreen as default } from '@/components/spend/LedgerScreen';
+import { laterScreen } from '@/components/shell/later';
+
+export default laterScreen('LedgerScreen');
