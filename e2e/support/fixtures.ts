@@ -77,11 +77,11 @@ export const test = base.extend<Fixtures>({
       await context.clock.setSystemTime(server.clock.now());
       if (person) await signInBrowser(context, address, person);
       const page = await context.newPage();
-      await page.goto(path);
       // A test may go offline at once, which a person can't do before the rest of the app has arrived.
-      await page.waitForFunction(() =>
-        ['laterParts', '__common'].every((chunk) => performance.getEntriesByType('resource').some(({ name }) => name.includes(chunk))),
+      const arrivals = [/laterParts/, /__common/].map((chunk) =>
+        page.waitForEvent('requestfinished', { predicate: (request) => chunk.test(request.url()), timeout: 0 }),
       );
+      await Promise.all([page.goto(path), ...arrivals]);
       return page;
     });
     await Promise.all(contexts.map((context) => context.close()));
