@@ -53,7 +53,7 @@ test('check 7: a failed step prefills a bug, and the failed run shows in Activit
     .toMatchObject([{ title: 'Boarding, step 2: Open it offline', sourceRunId: expect.any(String) }]);
 
   const leads = await open(lead, '/activity');
-  await shown(leads, /test run failed at step 2: Boarding/).click();
+  await shown(leads, /Test run failed at step 2: Boarding/).click();
   await expect(shown(leads, '2. Open it offline')).toBeVisible();
   await expect(button(leads, 'Pass')).toBeHidden();
 });

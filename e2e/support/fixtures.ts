@@ -79,7 +79,10 @@ export const test = base.extend<Fixtures>({
       const page = await context.newPage();
       // A test may go offline at once, which a person can't do before the rest of the app has arrived.
       const arrivals = [/laterParts/, /__common/].map((chunk) =>
-        page.waitForEvent('requestfinished', { predicate: (request) => chunk.test(request.url()), timeout: 0 }),
+        page.waitForEvent('requestfinished', {
+          predicate: (request) => chunk.test(request.url()),
+          timeout: 0,
+        }),
       );
       await Promise.all([page.goto(path), ...arrivals]);
       return page;
@@ -89,7 +92,7 @@ export const test = base.extend<Fixtures>({
   },
 });
 
-/** Fills the server with the sample team, and answers a way to sign in as any of its people. */
+/** Fills the server with the sample team, and answers a way to sign in as one of its people. */
 export async function withSampleTeam(server: TestServer) {
   await buildSampleTeam(server.ports, 'UTC');
   return (name: PersonName) => server.signIn(samplePeople[name].email, SAMPLE_PASSWORD);

@@ -1,6 +1,5 @@
 import { resetPassword } from '@cockpit/core/features/accounts/upkeep';
-import { DAY_MS } from '@cockpit/core/rules/dates';
-import { MINUTE_MS } from '@cockpit/core/rules/signIn';
+import { DAY_MS, MINUTE_MS } from '@cockpit/core/rules/dates';
 import { everyTeamStore, globalStore } from '@cockpit/core/store/stores';
 import { describe, expect, it } from 'vitest';
 import { connectSocket, nextEvent, startServer, startSprintingTeam } from '../support/api';
@@ -39,11 +38,14 @@ describe('a new password', () => {
   it('needs the current one, and signs the other devices out', async () => {
     const server = await startServer();
     const [phone, laptop] = [await server.signIn(email), await server.signIn(email)];
-    const change = (currentPassword?: string) => phone.attempt('POST /auth/password', { currentPassword, password });
+    const change = (currentPassword?: string) =>
+      phone.attempt('POST /auth/password', { currentPassword, password });
     expect(refusal(await change())).toEqual([422, 'invalid']);
     expect(refusal(await change('not the password'))).toEqual([403, 'wrong_password']);
     expect((await change(PASSWORD)).status).toBe(204);
-    expect([(await phone.attempt('GET /me')).status, (await laptop.attempt('GET /me')).status]).toEqual([200, 401]);
+    expect([(await phone.attempt('GET /me')).status, (await laptop.attempt('GET /me')).status]).toEqual([
+      200, 401,
+    ]);
     await expect(server.signIn(email)).rejects.toThrow('Wrong password');
     await server.signIn(email, password);
   });
@@ -52,7 +54,9 @@ describe('a new password', () => {
     const { server, visitor, requestCode } = await startMailingServer();
     await plantAccount(server, email, { emailProven: true });
     const byCode = async () =>
-      server.client((await visitor.attempt('POST /auth/code', { email, code: await requestCode(email) })).body.token);
+      server.client(
+        (await visitor.attempt('POST /auth/code', { email, code: await requestCode(email) })).body.token,
+      );
 
     const late = await byCode();
     server.clock.advance(30 * MINUTE_MS);
@@ -80,7 +84,10 @@ describe('deleting an account', () => {
   it('needs the password, and another Lead', async () => {
     const { lead, member } = await startSprintingTeam();
     expect((await member.attempt('POST /auth/delete-account', { currentPassword: 'no' })).status).toBe(403);
-    expect(refusal(await lead.attempt('POST /auth/delete-account', confirmation))).toEqual([409, 'last_lead']);
+    expect(refusal(await lead.attempt('POST /auth/delete-account', confirmation))).toEqual([
+      409,
+      'last_lead',
+    ]);
     expect((await lead.call('GET /members')).items).toHaveLength(2);
   });
 
@@ -95,7 +102,11 @@ describe('deleting an account', () => {
     expect((await member.attempt('GET /me')).status).toBe(401);
     for (const viewer of [lead, other.lead]) {
       const { items } = await viewer.call('GET /members', { former: true });
-      expect(items.at(-1)).toMatchObject({ displayName: 'Deleted account', email: '', leftAt: expect.any(String) });
+      expect(items.at(-1)).toMatchObject({
+        displayName: 'Deleted account',
+        email: '',
+        leftAt: expect.any(String),
+      });
     }
     expect((await lead.call('GET /sprints/:id', { id: sprint.id })).tasks).toHaveLength(1);
     expect((await server.signIn(member.email)).id).not.toBe(member.id);
@@ -107,6 +118,8 @@ describe('deleting an account', () => {
     await member.call('POST /auth/delete-account', confirmation);
     await lead.call('POST /auth/delete-account', confirmation);
     expect(await globalStore(server.ports.engine).teams.get(team.id)).toBeNull();
-    expect(await everyTeamStore(server.ports.engine).projects.pick(['id'])).toEqual([{ id: other.project.id }]);
+    expect(await everyTeamStore(server.ports.engine).projects.pick(['id'])).toEqual([
+      { id: other.project.id },
+    ]);
   });
 });

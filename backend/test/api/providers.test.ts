@@ -1,5 +1,6 @@
+import { MINUTE_MS } from '@cockpit/core/rules/dates';
 import { hash } from 'node:crypto';
-import { APP_RETURN_LINK, MINUTE_MS, type ProviderName } from '@cockpit/core/rules/signIn';
+import { APP_RETURN_LINK, type ProviderName } from '@cockpit/core/rules/signIn';
 import { jwtVerify } from 'jose';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { startServer } from '../support/api';
@@ -46,7 +47,8 @@ async function startWithProviders() {
     const { nonce } = await visitor.call('POST /auth/nonce');
     const aud = name === 'google' ? 'google-ios' : 'apple-service';
     const idToken = await issuer.idToken({ iss: provider.issuer, aud, nonce, ...claims });
-    return (proofs = {}, sender = visitor) => sender.attempt(`POST /auth/${name}`, { idToken, nonce, ...proofs });
+    return (proofs = {}, sender = visitor) =>
+      sender.attempt(`POST /auth/${name}`, { idToken, nonce, ...proofs });
   }
   return { provider, server, visitor, mailbox, authorize, withIdToken };
 }
@@ -57,7 +59,10 @@ describe('the relay', () => {
     expect(await visitor.call('GET /auth/ways')).toEqual({ codes: 'mail', google: true, apple: true });
     const { link, ticket, callBack } = await authorize('google', { ...ada, name: 'Ada King' });
     expect(link.href).toBe(`${APP_RETURN_LINK}?state=app-state&code=${ticket}`);
-    expect(provider.exchanges[0]!.request).toMatchObject({ client_id: 'google-web', client_secret: 'google-secret' });
+    expect(provider.exchanges[0]!.request).toMatchObject({
+      client_id: 'google-web',
+      client_secret: 'google-secret',
+    });
     expect((await callBack()).statusCode).toBe(422);
 
     expect((await visitor.attempt('POST /auth/google', { ticket, verifier: 'another' })).status).toBe(401);
@@ -70,13 +75,18 @@ describe('the relay', () => {
 
   it('signs in with Apple, takes only the name from its form, and revokes its token on deletion', async () => {
     const { server, visitor, authorize, provider } = await startWithProviders();
-    const user = JSON.stringify({ name: { firstName: 'Ada', lastName: 'King' }, email: 'victim@example.com' });
+    const user = JSON.stringify({
+      name: { firstName: 'Ada', lastName: 'King' },
+      email: 'victim@example.com',
+    });
     const claims = { sub: 'ada-2', email: 'x1@privaterelay.appleid.com', email_verified: 'true' };
     const { page, ticket } = await authorize('apple', claims, { user });
     expect(page.search).toContain('scope=name%20email&response_mode=form_post');
 
     const { request, answer } = provider.exchanges[0]!;
-    const secret = await jwtVerify(request.client_secret!, provider.applePublicKey, { currentDate: server.clock.now() });
+    const secret = await jwtVerify(request.client_secret!, provider.applePublicKey, {
+      currentDate: server.clock.now(),
+    });
     expect(secret).toMatchObject({
       protectedHeader: { alg: 'ES256', kid: 'KEY1234567' },
       payload: { iss: 'TEAM123456', sub: 'apple-service', aud: provider.issuer },
@@ -111,7 +121,12 @@ describe('an ID token', () => {
   it('is checked for signature, issuer, audience, expiry and nonce', async () => {
     const { server, visitor, provider, withIdToken } = await startWithProviders();
     const exp = server.clock.now().getTime() / 1000 - 60;
-    for (const flaw of [{ iss: 'https://elsewhere.example' }, { aud: 'apple-service' }, { exp }, { nonce: 'other' }]) {
+    for (const flaw of [
+      { iss: 'https://elsewhere.example' },
+      { aud: 'apple-service' },
+      { exp },
+      { nonce: 'other' },
+    ]) {
       const send = await withIdToken('google', { ...ada, ...flaw });
       expect(refusal(await send())).toEqual([401, 'provider_refused']);
     }

@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@cockpit/core/rules/signIn';
+import { MINUTE_MS } from '@cockpit/core/rules/dates';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { createCodeSender } from '../../app/services/codeSender';
 import { readSettings } from '../../app/settings';
@@ -66,9 +66,14 @@ describe('a magic code', () => {
     expect(mailbox.mails[0]!.source).toContain('From: Cockpit <cockpit@example.com>');
 
     const code = mailbox.codeFor(email).replace(/^.../, ' $& ');
-    const answers = await Promise.all([1, 2, 3].map(() => visitor.attempt('POST /auth/code', { email, code })));
+    const answers = await Promise.all(
+      [1, 2, 3].map(() => visitor.attempt('POST /auth/code', { email, code })),
+    );
     expect(answers.map(({ status }) => status).sort()).toEqual([200, 401, 401]);
-    expect(answers.find(({ status }) => status === 401)!.body).toMatchObject({ message: 'Wrong code', field: 'code' });
+    expect(answers.find(({ status }) => status === 401)!.body).toMatchObject({
+      message: 'Wrong code',
+      field: 'code',
+    });
   });
 
   it('expires, dies after five wrong tries and opens no other address', async () => {
@@ -93,7 +98,10 @@ describe('a magic code', () => {
     const { visitor, mailbox, requestCode } = await startMailingServer();
     const code = await requestCode(email);
     mailbox.state.refusing = true;
-    expect(refusal(await visitor.attempt('POST /auth/code', { email }))).toEqual([502, 'service_unreachable']);
+    expect(refusal(await visitor.attempt('POST /auth/code', { email }))).toEqual([
+      502,
+      'service_unreachable',
+    ]);
     expect((await visitor.attempt('POST /auth/code', { email, code })).status).toBe(200);
   });
 
@@ -105,15 +113,23 @@ describe('a magic code', () => {
     expect(await ada.call('GET /auth/ways')).toEqual({ codes: 'terminal', google: false, apple: false });
     await server.client().call('POST /auth/code', { email });
     const code = /\d{6}$/.exec(printed.mock.lastCall![0])![0];
-    expect(await server.client().call('POST /auth/code', { email, code })).toMatchObject({ user: { id: ada.id } });
+    expect(await server.client().call('POST /auth/code', { email, code })).toMatchObject({
+      user: { id: ada.id },
+    });
   });
 
   it('is not set up on any other server without mail', async () => {
-    for (const exposed of [{ HOST: '0.0.0.0' }, { TRUST_PROXY: '1' }, { PUBLIC_URL: 'https://team.example' }]) {
+    for (const exposed of [
+      { HOST: '0.0.0.0' },
+      { TRUST_PROXY: '1' },
+      { PUBLIC_URL: 'https://team.example' },
+    ]) {
       expect(createCodeSender({ ...readSettings({}), ...exposed })).toBeNull();
     }
     const server = await startServer({ env: { TRUST_PROXY: '1', PUBLIC_URL: 'https://team.example' } });
-    const asked = await server.client().attempt('POST /auth/code', { email }, { 'x-forwarded-proto': 'https' });
+    const asked = await server
+      .client()
+      .attempt('POST /auth/code', { email }, { 'x-forwarded-proto': 'https' });
     expect(refusal(asked)).toEqual([409, 'not_set_up']);
   });
 });
@@ -127,7 +143,9 @@ describe('an unproven account', () => {
     expect(refusal(await tryWith())).toEqual([401, 'password_needed']);
     expect(refusal(await tryWith('not the password'))).toEqual([401, 'wrong_password']);
     expect((await tryWith(PASSWORD)).body.user.id).toBe(ada.id);
-    expect((await visitor.attempt('POST /auth/code', { email, code: await requestCode(email) })).status).toBe(200);
+    expect((await visitor.attempt('POST /auth/code', { email, code: await requestCode(email) })).status).toBe(
+      200,
+    );
   });
 
   it('opens from a device that is signed in to it, and from nobody else’s', async () => {
@@ -142,7 +160,10 @@ describe('an unproven account', () => {
     const { server, requestCode } = await startMailingServer();
     const ada = await plantAccount(server, email);
     const code = await requestCode(email);
-    expect(refusal(await ada.attempt('POST /auth/prove', { code: otherCode(code) }))).toEqual([403, 'wrong_code']);
+    expect(refusal(await ada.attempt('POST /auth/prove', { code: otherCode(code) }))).toEqual([
+      403,
+      'wrong_code',
+    ]);
     await ada.call('POST /auth/prove', { code });
     expect((await ada.call('GET /auth/account')).emailProven).toBe(true);
   });

@@ -1,8 +1,7 @@
 import { createAccount } from '@cockpit/core/features/accounts/signIn';
 import { guess } from '@cockpit/core/features/accounts/tries';
 import { purgeExpiredSignIns } from '@cockpit/core/features/accounts/upkeep';
-import { DAY_MS } from '@cockpit/core/rules/dates';
-import { MINUTE_MS } from '@cockpit/core/rules/signIn';
+import { DAY_MS, MINUTE_MS } from '@cockpit/core/rules/dates';
 import { describe, expect, it } from 'vitest';
 import { startServer } from '../support/api';
 import { PASSWORD, type TestServer } from '../support/server';
@@ -21,7 +20,12 @@ async function statusCounts(times: number, send: () => Promise<{ status: number 
 
 async function login(server: TestServer, password: string, remoteAddress = '127.0.0.1', address = email) {
   const payload = { email: address, password };
-  const response = await server.app.inject({ method: 'POST', url: '/api/auth/login', payload, remoteAddress });
+  const response = await server.app.inject({
+    method: 'POST',
+    url: '/api/auth/login',
+    payload,
+    remoteAddress,
+  });
   return { status: response.statusCode, retryAfter: response.headers['retry-after'] };
 }
 
@@ -45,7 +49,8 @@ describe('wrong passwords and invite codes', () => {
   it('stop at 100 from one client, over any accounts', async () => {
     const server = await startServer();
     await server.signIn(email);
-    for (let count = 0; count < 99; count++) await guess(publicContext(server), `${count}@example.com`, async () => false);
+    for (let count = 0; count < 99; count++)
+      await guess(publicContext(server), `${count}@example.com`, async () => false);
     expect((await login(server, 'not the password')).status).toBe(401);
     expect((await login(server, PASSWORD)).status).toBe(429);
   });
@@ -85,7 +90,11 @@ describe('codes', () => {
 it('lets one client make 100 accounts an hour', async () => {
   const server = await startServer();
   for (let count = 0; count < 99; count++) {
-    await createAccount(publicContext(server), { email: `${count}@example.com`, emailProven: false, authProvider: 'email' });
+    await createAccount(publicContext(server), {
+      email: `${count}@example.com`,
+      emailProven: false,
+      authProvider: 'email',
+    });
   }
   expect((await login(server, PASSWORD)).status).toBe(200);
   expect((await login(server, PASSWORD, '127.0.0.1', 'late@example.com')).status).toBe(429);

@@ -26,6 +26,22 @@ describe('spend', () => {
     expect((await view()).budget).toEqual({ spent: '810.00', total: '1000.00', pct: 81, level: 'warning' });
   });
 
+  it('refuses an amount that was typed before the sprint’s currency changed', async () => {
+    const { lead, sprint, spend } = await startSpending();
+    await lead.call('PATCH /sprints/:id', { id: sprint.id, currency: 'JPY' });
+    const late = await lead.attempt('POST /spend', { sprintId: sprint.id, amount: '20.00', currency: 'EUR' });
+    expect([late.status, late.body.field]).toEqual([409, 'currency']);
+    expect((await spend('3200', { currency: 'JPY' })).amount).toBe('3200');
+  });
+
+  it('dates no change before the entry was made', async () => {
+    const { lead, spend } = await startSpending();
+    const { id, createdAt } = await spend('20');
+    await lead.attempt('PATCH /spend/:id', { id, amount: '25' }, { 'edit-age-ms': String(2 * DAY_MS) });
+    const [change] = (await lead.call('GET /history', { refId: id })).items;
+    expect(change).toMatchObject({ kind: 'spend_changed', createdAt });
+  });
+
   it('follows an edited amount through every level', async () => {
     const { lead, spend, view } = await startSpending();
     const { id } = await spend('1', { note: 'Device lab' });

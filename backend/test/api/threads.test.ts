@@ -61,6 +61,25 @@ describe('threads', () => {
     expect((await member.call('GET /link-targets', { projectId, type: 'change_request' })).items).toEqual([]);
   });
 
+  it('lose the link, and keep the text, when the item is deleted', async () => {
+    const { lead, project, sprint } = await startSprintingTeam();
+    const projectId = project.id;
+    const task = await lead.call('POST /tasks', { sprintId: sprint.id, title: 'Seat map', points: 3 });
+    const release = await lead.call('POST /releases', {
+      projectId,
+      version: '1.0',
+      targetDate: '2027-03-15',
+    });
+    await lead.call('POST /messages', { projectId, body: 'See', linkType: 'task', linkId: task.id });
+    await lead.call('POST /messages', { projectId, body: 'See', linkType: 'release', linkId: release.id });
+
+    await lead.call('DELETE /tasks/:id', { id: task.id });
+    await lead.call('DELETE /releases/:id', { id: release.id });
+
+    const unlinked = { body: 'See', linkType: null, linkId: null, linkTitle: null };
+    expect((await lead.call('GET /messages', { projectId })).items).toMatchObject([unlinked, unlinked]);
+  });
+
   it('let authors and Leads delete, and nobody else', async () => {
     const { lead, member, project } = await startSprintingTeam();
     const post = (author: typeof lead) =>

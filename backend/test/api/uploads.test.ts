@@ -1,3 +1,4 @@
+import { runUpkeep } from '@cockpit/core/features/upkeep/upkeep';
 import { readFileSync } from 'node:fs';
 import { DAY_MS } from '@cockpit/core/rules/dates';
 import { limits } from '@cockpit/core/rules/limits';
@@ -115,7 +116,7 @@ describe('uploads', () => {
     const { body: abandoned } = await upload(server, member, png);
     server.clock.advance((limits.receiptDays + 1) * DAY_MS);
     const returned = await server.signIn(member.email);
-    await upload(server, returned, png);
+    await runUpkeep(server.ports);
     expect((await download(server, returned, abandoned.imageUrl)).statusCode).toBe(404);
     expect((await download(server, returned, design.imageUrl)).statusCode).toBe(200);
   });

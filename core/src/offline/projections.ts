@@ -1,7 +1,6 @@
 import type { ReadKey } from '../api/routes';
 import { accountProjections } from '../features/accounts/projections';
 import { activityProjections } from '../features/activity/projections';
-import { assistantProjections } from '../features/assistant/projections';
 import { buildProjections } from '../features/builds/projections';
 import { changeRequestProjections } from '../features/changeRequests/projections';
 import { designProjections } from '../features/designs/projections';
@@ -14,7 +13,6 @@ import { notificationProjections } from '../features/notifications/projections';
 import { projectProjections } from '../features/projects/projections';
 import { qaProjections } from '../features/qa/projections';
 import { releaseProjections } from '../features/releases/projections';
-import { spendProjections } from '../features/spend/projections';
 import { sprintProjections } from '../features/sprints/projections';
 import { taskProjections } from '../features/tasks/projections';
 import { teamProjections } from '../features/teams/projections';
@@ -25,7 +23,6 @@ import type { Projection } from './projection';
 export const projections: Record<ReadKey, Projection> = {
   ...accountProjections,
   ...activityProjections,
-  ...assistantProjections,
   ...buildProjections,
   ...changeRequestProjections,
   ...designProjections,
@@ -38,7 +35,6 @@ export const projections: Record<ReadKey, Projection> = {
   ...projectProjections,
   ...qaProjections,
   ...releaseProjections,
-  ...spendProjections,
   ...sprintProjections,
   ...taskProjections,
   ...teamProjections,

@@ -4,8 +4,8 @@ import type { Budget, Burndown } from '../schemas/sprintView';
 import type { Day } from './dates';
 import { fromMinorUnits, toMinorUnits, type Amount } from './money';
 
-export const WARNING_PERCENT = 80;
-export const PROJECTION_FROM_PERCENT = 20;
+const WARNING_PERCENT = 80;
+const PROJECTION_FROM_PERCENT = 20;
 
 export function sumSpend(spend: readonly Pick<SpendEntry, 'amount'>[], currency: string): bigint {
   return spend.reduce((sum, entry) => sum + toMinorUnits(entry.amount, currency), 0n);

@@ -10,6 +10,7 @@ export interface Moment {
   day: Day;
 }
 
+export const MINUTE_MS = 60_000;
 export const DAY_MS = 86_400_000;
 
 export function addDays(day: Day, count: number): Day {

@@ -1,7 +1,6 @@
 import type { EventPlan, SprintEvent } from '../schemas/events';
-import { shiftInstant, type Instant } from './dates';
+import { MINUTE_MS, shiftInstant, type Instant } from './dates';
 
-export const MINUTE_MS = 60_000;
 export const REMINDER_MINUTES = 10;
 
 type Timed = Pick<SprintEvent, 'startsAt' | 'durationMin'>;

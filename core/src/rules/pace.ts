@@ -3,7 +3,7 @@ import type { Burndown } from '../schemas/sprintView';
 import { addDays, eachDay, type Day } from './dates';
 import { workingDaysOf, workingDayTest, type SprintCalendar } from './workingDays';
 
-export const DAYS_BEFORE_FORECAST = 2;
+const DAYS_BEFORE_FORECAST = 2;
 const FORECAST_HORIZON_DAYS = 366;
 
 /** A sprint view has all of these. */

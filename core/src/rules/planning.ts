@@ -9,8 +9,16 @@ import { workingDaysOf, type SprintCalendar } from './workingDays';
 export const VELOCITY_SPRINTS = 3;
 const FIRST_SPRINT = { days: 14, points: 20 };
 
-export function velocityOf(sprint: Sprint, { total, remaining }: Pick<Burndown, 'total' | 'remaining'>): Velocity {
-  return { sprintId: sprint.id, name: sprint.name, donePoints: total - remaining, workingDayCount: workingDaysOf(sprint).length };
+export function velocityOf(
+  sprint: Sprint,
+  { total, remaining }: Pick<Burndown, 'total' | 'remaining'>,
+): Velocity {
+  return {
+    sprintId: sprint.id,
+    name: sprint.name,
+    donePoints: total - remaining,
+    workingDayCount: workingDaysOf(sprint).length,
+  };
 }
 
 /** The mean of the recent sprints' points per working day, times this sprint's working days. */
@@ -49,7 +57,7 @@ export function nextSprintName(name: string): string {
 }
 
 /** A sprint that runs for so many calendar days, trimmed so that it starts and ends on working days. */
-export function sprintDatesFrom(
+function sprintDatesFrom(
   earliest: Day,
   calendarDays: number,
   workingDays: readonly number[],

@@ -8,7 +8,7 @@ const USUAL_PORTS: Record<string, number> = { http: 80, https: 443 };
 
 export type ServerAddress = { origin: string } | { problem: 'unreadable' | 'unencrypted' };
 
-/** Reads a server's address as typed, or as any link into its web app. Plain HTTP is for loopback alone. */
+/** Reads a server's address as typed, or as a link into its web app. Plain HTTP is for loopback alone. */
 export function readServerAddress(typed: string): ServerAddress {
   const [, typedScheme, host, typedPort] = ADDRESS.exec(typed.trim().toLowerCase()) ?? [];
   if (!host || Number(typedPort) > 65_535) return { problem: 'unreadable' };

@@ -1,4 +1,4 @@
-import { DAY_MS } from './dates';
+import { DAY_MS, MINUTE_MS } from './dates';
 
 export const providerNames = ['google', 'apple'] as const;
 export type ProviderName = (typeof providerNames)[number];
@@ -8,7 +8,6 @@ export const providerLabels: Record<ProviderName, string> = { google: 'Google', 
 export const RETURN_PATH = '/sign-in';
 export const APP_RETURN_LINK = `sprintcockpit:/${RETURN_PATH}`;
 
-export const MINUTE_MS = 60_000;
 export const CODE_DIGITS = 6;
 /** How long a code, a nonce or a ticket works. */
 export const SECRET_MINUTES = 10;
@@ -30,7 +29,11 @@ export const tryLimits = {
 } satisfies Record<string, TryLimit>;
 
 /** Google answers for a mailbox only when it hosts it. Apple may send its flag as text. */
-export function providerVouches(provider: ProviderName, email: string, claims: Record<string, unknown>): boolean {
+export function providerVouches(
+  provider: ProviderName,
+  email: string,
+  claims: Record<string, unknown>,
+): boolean {
   const verified = claims.email_verified === true || claims.email_verified === 'true';
   if (provider === 'apple') return verified;
   return email.endsWith('@gmail.com') || (verified && Boolean(claims.hd));

@@ -42,7 +42,10 @@ function rankParts(parts: string[]): string {
   return `${parts.map((part) => (/^\d/.test(part) ? `1${padded(part.length, 3)}${part}` : `2${rankWord(part)}0`)).join('')}0`;
 }
 
-/** Text that sorts as the versions do. It is all digits, so that no database collation can order it otherwise. */
+/**
+ * Text that sorts as the versions do: by number, a pre-release before its final, and names last. It is all
+ * digits, so that no database collation can order it otherwise.
+ */
 export function versionRank(version: string): string {
   const numbered = readNumbered(version);
   if (!numbered) return `2${rankParts(partsOf(tidy(version)))}`;
@@ -52,9 +55,4 @@ export function versionRank(version: string): string {
 
 export function compareText(a: string, b: string): number {
   return Number(a > b) - Number(a < b);
-}
-
-/** By number, with a pre-release before its final. Names come after every numbered version. */
-export function compareVersions(a: string, b: string): number {
-  return compareText(versionRank(a), versionRank(b)) || compareText(versionKey(a), versionKey(b));
 }

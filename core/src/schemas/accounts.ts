@@ -3,7 +3,7 @@ import { limits } from '../rules/limits';
 import { CODE_DIGITS, providerNames } from '../rules/signIn';
 import { emailAddress, id, instant, requiredText } from './fields';
 
-export const providerName = z.enum(providerNames);
+const providerName = z.enum(providerNames);
 
 export const userSchema = z.object({
   id,
@@ -14,7 +14,7 @@ export const userSchema = z.object({
 });
 export type User = z.infer<typeof userSchema>;
 
-export const userRecordSchema = userSchema.extend({
+const userRecordSchema = userSchema.extend({
   passwordHash: z.string().nullable(),
   emailProven: z.boolean(),
   currentTeamId: id.nullable(),
@@ -22,7 +22,7 @@ export const userRecordSchema = userSchema.extend({
 export type UserRecord = z.infer<typeof userRecordSchema>;
 
 /** A sign-in on one device. Its id is the token's digest; the token itself is never stored. */
-export const tokenRecordSchema = z.object({
+const tokenRecordSchema = z.object({
   id: z.string(),
   userId: id,
   /** True when a code or a provider opened it, so that its holder may have forgotten the password. */
@@ -89,7 +89,7 @@ export const providerRequest = z.object({
 });
 export type ProviderRequest = z.infer<typeof providerRequest>;
 
-export const signedInSchema = z.object({ token: z.string(), user: userSchema });
+const signedInSchema = z.object({ token: z.string(), user: userSchema });
 export type SignedIn = z.infer<typeof signedInSchema>;
 
 const codeSentSchema = z.object({ codeSentTo: z.string() });

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { day, id, itemType, stamped } from './fields';
 import { pageRequest } from './pages';
 
-export const historyKind = z.enum([
+const historyKind = z.enum([
   'task_created',
   'task_started',
   'task_stopped',

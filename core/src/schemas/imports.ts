@@ -10,12 +10,12 @@ export const TOO_MANY_ROWS = 'This has more than 5,000 rows. Split it, or export
 export const importedTaskSchema = z.object({ ...stamped, projectId: id, sourceKey: z.string() });
 
 /** One task a line, a table under a header row, or a table without one. */
-export const importLayout = z.enum(['lines', 'table', 'headless'], 'Choose lines, table or headless');
+const importLayout = z.enum(['lines', 'table', 'headless'], 'Choose lines, table or headless');
 export type ImportLayout = z.infer<typeof importLayout>;
 
 /** Column numbers from 0. A field takes the first of its columns that has a value. */
 const sourceColumns = z.array(wholeNumber(0, MAX_IMPORT_COLUMNS - 1)).max(10);
-export const columnMappingSchema = z.object({
+const columnMappingSchema = z.object({
   title: sourceColumns,
   points: sourceColumns,
   status: sourceColumns,
@@ -34,7 +34,7 @@ export const importPreviewRequest = z.object({
 export type ImportPreviewRequest = z.infer<typeof importPreviewRequest>;
 
 /** Title, points, status, assignee and source key. A tuple, so that 5,000 of them fit a phone's edit queue. */
-export const importRowSchema = z.tuple([
+const importRowSchema = z.tuple([
   taskSchema.shape.title,
   taskSchema.shape.points,
   z.enum(['todo', 'doing'], 'Only open work can be imported'),
@@ -43,7 +43,7 @@ export const importRowSchema = z.tuple([
 ]);
 export type ImportRow = z.infer<typeof importRowSchema>;
 
-export const importNoteSchema = z.object({
+const importNoteSchema = z.object({
   /** From 1, as a spreadsheet numbers it. */
   row: z.number(),
   title: z.string(),
@@ -64,7 +64,10 @@ export type ImportPreview = z.infer<typeof importPreviewSchema>;
 
 export const importRequest = z.object({
   sprintId: id,
-  rows: z.array(importRowSchema, 'Send the rows of a preview').min(1, 'There is nothing to import').max(limits.importRows, TOO_MANY_ROWS),
+  rows: z
+    .array(importRowSchema, 'Send the rows of a preview')
+    .min(1, 'There is nothing to import')
+    .max(limits.importRows, TOO_MANY_ROWS),
 });
 export type ImportRequest = z.infer<typeof importRequest>;
 

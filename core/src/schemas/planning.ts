@@ -4,7 +4,7 @@ import { id } from './fields';
 import { sprintSchema } from './sprints';
 import { taskSchema } from './tasks';
 
-export const velocitySchema = z.object({
+const velocitySchema = z.object({
   sprintId: id,
   name: z.string(),
   donePoints: z.number(),
@@ -24,7 +24,7 @@ export const planningSchema = z.object({
 });
 export type Planning = z.infer<typeof planningSchema>;
 
-export const personLoadSchema = z.object({
+const personLoadSchema = z.object({
   assigneeId: id.nullable(),
   taskCount: z.number(),
   points: z.number(),

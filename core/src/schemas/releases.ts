@@ -45,7 +45,7 @@ export const releaseChangesSchema = releaseSchema
 export type ReleaseChanges = z.infer<typeof releaseChangesSchema>;
 
 /** The counts that a release's progress and readiness are judged by. */
-export const releaseTallySchema = z.object({
+const releaseTallySchema = z.object({
   tasks: z.number(),
   tasksDone: z.number(),
   points: z.number(),

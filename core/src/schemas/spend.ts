@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { limits } from '../rules/limits';
-import { amount, day, id, optionalText, stamped } from './fields';
+import { amount, currency, day, id, optionalText, stamped } from './fields';
 
 export const spendEntrySchema = z.object({
   ...stamped,
@@ -21,4 +21,6 @@ export const newSpendRequest = spendEntrySchema.pick({ sprintId: true, amount: t
   id: id.optional(),
   note: spendEntrySchema.shape.note.default(''),
   date: day.optional(),
+  /** What the amount was typed in, in case the sprint's currency has changed since. */
+  currency: currency.optional(),
 });

@@ -6,7 +6,7 @@ import { spendEntrySchema } from './spend';
 import { sprintSchema } from './sprints';
 import { taskSchema } from './tasks';
 
-export const burndownSchema = z.object({
+const burndownSchema = z.object({
   total: z.number(),
   remaining: z.number(),
   progressPct: z.number().nullable(),
@@ -16,7 +16,7 @@ export const burndownSchema = z.object({
 });
 export type Burndown = z.infer<typeof burndownSchema>;
 
-export const budgetSchema = z.object({
+const budgetSchema = z.object({
   spent: z.string(),
   total: z.string(),
   pct: z.number(),

@@ -21,7 +21,7 @@ import { memberSchema, teamRecordSchema } from './teams';
 import { threadMessageSchema } from './threads';
 
 /** Tables that belong to no one team. */
-export const globalTables = { ...accountTables, teams: teamRecordSchema, receipts: receiptSchema };
+const globalTables = { ...accountTables, teams: teamRecordSchema, receipts: receiptSchema };
 
 /** Tables whose every row belongs to one team. A row that belongs to a project carries its `projectId`. */
 export const teamTables = {

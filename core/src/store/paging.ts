@@ -6,8 +6,12 @@ import type { Query, Table } from './table';
 
 export const OLDEST_FIRST = [['seq', 'asc']] as const;
 export const NEWEST_FIRST = [['seq', 'desc']] as const;
+export const SOONEST_FIRST = [
+  ['startsAt', 'asc'],
+  ['seq', 'asc'],
+] as const;
 
-export function writeCursor(values: readonly unknown[]): string {
+function writeCursor(values: readonly unknown[]): string {
   return encodeURIComponent(JSON.stringify(values));
 }
 
@@ -20,7 +24,7 @@ function parseCursor(cursor: string): unknown {
 }
 
 /** The sort values in a cursor. `seq` is a whole number, and any other column is text. */
-export function readCursor(cursor: string, columns: readonly string[]): Scalar[] {
+function readCursor(cursor: string, columns: readonly string[]): Scalar[] {
   const values = parseCursor(cursor);
   const fits = (value: unknown, index: number): boolean =>
     columns[index] === 'seq'

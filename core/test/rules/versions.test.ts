@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { compareVersions, versionKey, versionRank } from '../../src/rules/versions';
+import { compareText, versionKey, versionRank } from '../../src/rules/versions';
 
+const compareVersions = (a: string, b: string) => compareText(versionRank(a), versionRank(b));
 const seeded = { seed: 5, numRuns: 200 };
 const numbers = fc.array(fc.nat(1_200), { minLength: 1, maxLength: 4 });
 

@@ -2,11 +2,10 @@ import type { DocFields } from '@cockpit/core/schemas/docs';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
 import { explainProblem } from '@/lib/problems';
+import { storageKeys } from '@/lib/storageKeys';
 import { currentWorkspace } from '@/store/account';
 import { showSnack } from '@/store/snackbar';
 import { useWorkspace } from './useWorkspace';
-
-const DRAFT_KEY = 'draft.v1.';
 
 /** What was typed in the editor and not yet saved. Its key is its doc's id or, for a new doc, its project's. */
 export interface DocDraft {
@@ -21,7 +20,7 @@ function report(error: unknown): null {
 
 export function keepDraft(key: string, draft: DocDraft | null): void {
   const { shelf } = currentWorkspace();
-  const name = DRAFT_KEY + key;
+  const name = storageKeys.docDrafts + key;
   (draft ? shelf.put(name, draft) : shelf.remove([name])).catch(report);
 }
 
@@ -32,7 +31,7 @@ export function useDocDraft(key: string): DocDraft | null | undefined {
   useFocusEffect(
     useCallback(() => {
       void shelf
-        .entries<DocDraft>(DRAFT_KEY + key)
+        .entries<DocDraft>(storageKeys.docDrafts + key)
         .then(([entry]) => entry?.[1] ?? null, report)
         .then(setDraft);
     }, [shelf, key]),

@@ -20,7 +20,7 @@ export interface SignInRequest {
 }
 
 /** A sign-in for which the server wants more. */
-export interface Challenge extends SignInRequest {
+export interface PendingSignIn extends SignInRequest {
   codeSentTo?: string;
   /** The server's reason for wanting the account's password. */
   passwordReason?: string;
@@ -30,8 +30,8 @@ export interface SignIn {
   serverUrl: string;
   /** Unknown until the server has answered. */
   ways: SignInWays | undefined;
-  challenge: Challenge | null;
-  attempt(request: Challenge, answers?: Proofs & { newPassword?: string }): Promise<void>;
+  challenge: PendingSignIn | null;
+  attempt(request: PendingSignIn, answers?: Proofs & { newPassword?: string }): Promise<void>;
   cancel(): void;
 }
 
@@ -46,7 +46,7 @@ async function setNewPassword(serverUrl: string, { token, user }: SignedIn, pass
 }
 
 export function useSignIn(serverUrl: string): SignIn {
-  const [challenge, setChallenge] = useState<Challenge | null>(null);
+  const [challenge, setChallenge] = useState<PendingSignIn | null>(null);
   const { data: ways } = useQuery({
     queryKey: ['GET /auth/ways', { serverUrl }],
     queryFn: () => signedOutApi(serverUrl).request('GET /auth/ways', {}),

@@ -1,3 +1,4 @@
+import type { InputOf } from '@cockpit/core/api/routes';
 import { created, removed, updated } from '@cockpit/core/offline/rowChanges';
 import type { SpendChanges, SpendEntry } from '@cockpit/core/schemas/spend';
 import type { Sprint } from '@cockpit/core/schemas/sprints';
@@ -13,13 +14,10 @@ const named = ({ amount }: SpendDraft, { currency }: Sprint): { amount: string }
   amount: formatMoney(amount, currency),
 });
 
-function addition(
-  entry: SpendEntry,
-  sprint: Sprint,
-): ['POST /spend', SpendDraft & { id: string; sprintId: string }, EditDetails] {
+function addition(entry: SpendEntry, sprint: Sprint): ['POST /spend', InputOf<'POST /spend'>, EditDetails] {
   const { id, sprintId, amount, note, date } = entry;
   const details = { label: t('spend.edits.add', named(entry, sprint)), changes: [created('spend', entry)] };
-  return ['POST /spend', { id, sprintId, amount, note, date }, details];
+  return ['POST /spend', { id, sprintId, amount, currency: sprint.currency, note, date }, details];
 }
 
 function change(

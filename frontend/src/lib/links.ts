@@ -15,6 +15,7 @@ export const links = {
   agenda: '/agenda',
   room: (projectId: string, room: Room): Href => `/project/${projectId}/${room}`,
   newSprint: (projectId?: string): Href => (projectId ? `/sprint/new?projectId=${projectId}` : '/sprint/new'),
+  teamWork: (projectId?: string): Href => (projectId ? `/team-work?projectId=${projectId}` : '/team-work'),
   sprintEditor: (sprintId: string): Href => `/sprint/${sprintId}/edit`,
   board: (sprintId: string): Href => `/sprint/${sprintId}/board`,
   ledger: (sprintId: string): Href => `/sprint/${sprintId}/ledger`,
@@ -40,8 +41,6 @@ export function itemLink(type: ItemType, id: string, sprintId?: string | null): 
   if (type === 'spend') return sprintId ? links.ledger(sprintId) : links.today;
   return type === 'event' ? links.agenda : `/${itemPaths[type]}/${id}`;
 }
-
-export { activityItemTypes } from '@cockpit/core/rules/notifications';
 
 export function openItem(type: ItemType, id: string, sprintId?: string | null): void {
   router.push(itemLink(type, id, sprintId));

@@ -8,6 +8,8 @@ export const storageKeys = {
   providerAttempt: 'cockpit.provider.v1',
   cache: 'cache.v1.',
   edits: 'edit.v1.',
+  uploads: 'upload.v1.',
+  docDrafts: 'draft.v1.',
   preferences: 'preferences.v1',
 } as const;
 

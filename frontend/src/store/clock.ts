@@ -1,9 +1,8 @@
-import type { Day, Instant, Moment } from '@cockpit/core/rules/dates';
+import { MINUTE_MS, type Day, type Instant, type Moment } from '@cockpit/core/rules/dates';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
 import { dayInZoneOrLocal, localDay } from '@/lib/deviceDates';
 
-const MINUTE_MS = 60_000;
 let serverAheadMs = 0;
 
 /** By the server's clock, as far as it is known. */

@@ -1,5 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Alert } from 'react-native';
+import { keepDraft } from '@/hooks/useDocDraft';
+import { queueEdit } from '@/lib/edits';
 import { useAccount } from '@/store/account';
 import { renderApp } from './support/renderApp';
 
@@ -37,6 +39,39 @@ it('asks for sign-in when the stand-in answers 401, and keeps the edit', async (
   expect(queue.store.getState().edits).toMatchObject([
     { refusal: null, input: { text: 'Call the harbour' } },
   ]);
+});
+
+it('fixes spend that was typed in a currency that the sprint no longer has', async () => {
+  const { api, queue } = await renderApp('/outbox');
+  const { projectId } = (await api.request('GET /today', {})).sprints[0]!.sprint;
+  const plan = {
+    projectId,
+    name: 'Osaka',
+    startDate: '2027-04-05',
+    endDate: '2027-04-16',
+    committedPoints: 20,
+  };
+  const { id } = await api.request('POST /sprints', { ...plan, budgetTotal: '200000', currency: 'JPY' });
+  const spend = { sprintId: id, amount: '20.00', currency: 'EUR', date: '2027-03-03' };
+  await act(async () => queueEdit('POST /spend', spend, { label: 'Add spend' }));
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Fix' }));
+  fireEvent.changeText(await screen.findByLabelText('Currency'), 'jpy');
+  fireEvent.changeText(screen.getByLabelText('Amount'), '3 200');
+  await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Save and send' })));
+
+  await waitFor(() => expect(queue.store.getState().edits).toEqual([]));
+  const view = await api.request('GET /sprints/:id', { id });
+  expect(view.spend).toMatchObject([{ amount: '3200', date: '2027-03-03' }]);
+});
+
+it('asks before signing out with an unsaved doc draft', async () => {
+  const alert = jest.spyOn(Alert, 'alert').mockImplementation(() => undefined);
+  const workspace = await renderApp('/settings');
+  keepDraft('a-doc', { changes: { body: 'Half a thought' }, baseRevision: 1 });
+  fireEvent.press(await screen.findByRole('button', { name: 'Leave the demo' }));
+  await waitFor(() => expect(alert).toHaveBeenCalled());
+  expect(useAccount.getState().workspace).toBe(workspace);
 });
 
 it('lets a screen reader move an item', async () => {

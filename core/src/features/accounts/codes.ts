@@ -1,7 +1,7 @@
 import type { PublicContext } from '../../api/context';
 import { ApiError } from '../../api/errors';
-import { shiftInstant } from '../../rules/dates';
-import { CODE_DIGITS, MINUTE_MS, SECRET_MINUTES } from '../../rules/signIn';
+import { MINUTE_MS, shiftInstant } from '../../rules/dates';
+import { CODE_DIGITS, SECRET_MINUTES } from '../../rules/signIn';
 import type { CodeSent } from '../../schemas/accounts';
 import { DuplicateRowError } from '../../store/engine';
 import { notSetUp } from './signIn';

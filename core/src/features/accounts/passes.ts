@@ -1,6 +1,6 @@
 import type { PublicContext } from '../../api/context';
-import { shiftInstant } from '../../rules/dates';
-import { MINUTE_MS, SECRET_MINUTES, type ProviderName } from '../../rules/signIn';
+import { MINUTE_MS, shiftInstant } from '../../rules/dates';
+import { SECRET_MINUTES, type ProviderName } from '../../rules/signIn';
 
 /** Who a provider says someone is. */
 export interface ProviderProfile {
@@ -55,5 +55,7 @@ export async function findPass<Kind extends keyof PassContents>(
 ): Promise<Pass<PassContents[Kind]> | null> {
   const id = ports.secrets.digest(`${kind} ${secret}`);
   const pass = await signInPasses.first({ where: { id, expiresAt: { gt: now } } });
-  return pass && { content: JSON.parse(pass.content), spend: async () => (await signInPasses.remove({ id })) > 0 };
+  return (
+    pass && { content: JSON.parse(pass.content), spend: async () => (await signInPasses.remove({ id })) > 0 }
+  );
 }

@@ -2,9 +2,9 @@ import type { UserContext } from '../../api/context';
 import { ApiError, invalid } from '../../api/errors';
 import type { Ports } from '../../ports';
 import { tokenRoom } from '../../ports/events';
-import { DAY_MS, shiftInstant, type Instant } from '../../rules/dates';
+import { DAY_MS, MINUTE_MS, shiftInstant, type Instant } from '../../rules/dates';
 import { limits } from '../../rules/limits';
-import { MINUTE_MS, RESET_MINUTES } from '../../rules/signIn';
+import { RESET_MINUTES } from '../../rules/signIn';
 import { globalStore } from '../../store/stores';
 import { passwordMatches } from './signIn';
 

@@ -27,7 +27,7 @@ export async function issueToken(
 }
 
 /** `ada.lovelace@example.com` starts out as Ada Lovelace. */
-export function nameFromAddress(email: string): string {
+function nameFromAddress(email: string): string {
   const words = email
     .split(/[@+]/, 1)
     .join('')
@@ -82,7 +82,11 @@ export function passwordMatches(
   return guess(context, email, async () => passwordHash !== null && passwords.verify(passwordHash, password));
 }
 
-export async function checkPassword(context: PublicContext, user: UserRecord, password: string): Promise<void> {
+export async function checkPassword(
+  context: PublicContext,
+  user: UserRecord,
+  password: string,
+): Promise<void> {
   if (!(await passwordMatches(context, user, password))) {
     throw new ApiError(401, 'wrong_password', 'Wrong password', 'password');
   }

@@ -1,7 +1,8 @@
 import type { TeamScope } from '../../api/context';
 
-/** Clears the rollup entries and message links that would open a deleted item. */
-export async function forgetMentionsOf({ store }: TeamScope, item: { id: string; projectId: string }): Promise<void> {
-  await store.activity.remove({ refId: item.id });
-  await store.messages.updateWhere({ projectId: item.projectId, linkId: item.id }, { linkType: null, linkId: null, linkTitle: null });
+/** Clears the rollup entries and message links that would open deleted items. */
+export async function forgetMentionsOf({ store }: TeamScope, itemIds: string[]): Promise<void> {
+  const deleted = { in: itemIds };
+  await store.activity.remove({ refId: deleted });
+  await store.messages.updateWhere({ linkId: deleted }, { linkType: null, linkId: null, linkTitle: null });
 }

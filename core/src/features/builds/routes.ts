@@ -71,7 +71,8 @@ export const buildRoutes = {
     access: 'member',
     input: z.object({ id, reviewerId: id }),
     output: buildSchema,
-    run: async (context, input) => handToReviewer(context, await requireBuild(context, input.id), input.reviewerId),
+    run: async (context, input) =>
+      handToReviewer(context, await requireBuild(context, input.id), input.reviewerId),
   }),
 
   'POST /builds/:id/result': route({
@@ -91,7 +92,7 @@ export const buildRoutes = {
       const build = await requireBuild(context, input.id);
       await context.store.builds.update(build, { deletedAt: context.now });
       await markSuperseded(context, build);
-      await forgetMentionsOf(context, build);
+      await forgetMentionsOf(context, [build.id]);
     },
   }),
 };

@@ -60,7 +60,7 @@ export async function deleteRequest(context: MemberContext, request: ChangeReque
   // A closed sprint's chart keeps the change, so its days keep the entry that explains it.
   const sprint = request.sprintId ? await store.sprints.get(request.sprintId) : null;
   if (sprint?.state !== 'closed') await store.history.remove({ refId: request.id });
-  await forgetMentionsOf(context, request);
+  await forgetMentionsOf(context, [request.id]);
   await store.changeRequestComments.remove({ changeRequestId: request.id });
   await store.changeRequests.remove({ id: request.id });
 }

@@ -2,9 +2,7 @@ import * as z from 'zod';
 import type { TeamScope } from '../../api/context';
 import { conflict, notFound } from '../../api/errors';
 import { route, type Route } from '../../api/route';
-import { DAY_MS, shiftInstant } from '../../rules/dates';
 import { IMAGE_PATH } from '../../rules/designs';
-import { limits } from '../../rules/limits';
 import {
   uploadedImageSchema,
   type DesignItem,
@@ -15,9 +13,6 @@ import {
 const imageId = (imageUrl: string): string => imageUrl.slice(IMAGE_PATH.length);
 
 export async function storeImage({ store, stamp, now }: TeamScope, picture: Picture): Promise<UploadedImage> {
-  // An upload that no design took stays for as long as a repeat of it can be answered with its address.
-  const abandonedBefore = shiftInstant(now, -limits.receiptDays * DAY_MS);
-  await store.images.remove({ projectId: null, createdAt: { lt: abandonedBefore } });
   const { id, width, height } = await store.images.insert({
     ...stamp(),
     ...picture,

@@ -89,7 +89,7 @@ export const designRoutes = {
       const design = await requireInProject(context, store.designs, input.id);
       await store.pins.remove({ designItemId: design.id });
       await removeImage(context, design.imageUrl);
-      await forgetMentionsOf(context, design);
+      await forgetMentionsOf(context, [design.id]);
       await store.designs.remove({ id: design.id });
     },
   }),

@@ -101,7 +101,7 @@ export const docRoutes = {
       if (!mayDeleteDoc(member, doc)) throw forbidden('lead_only', 'Only a Lead can delete a doc');
       await store.designs.updateWhere({ projectId: doc.projectId, specDocId: doc.id }, { specDocId: null });
       await store.docs.updateWhere({ conflictOfId: doc.id }, { conflictOfId: null });
-      await forgetMentionsOf(context, doc);
+      await forgetMentionsOf(context, [doc.id]);
       await store.docs.remove({ id: doc.id });
     },
   }),

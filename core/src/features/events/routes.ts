@@ -6,7 +6,7 @@ import { limits } from '../../rules/limits';
 import { agendaEventSchema, eventPlanSchema, newEventRequest, sprintEventSchema } from '../../schemas/events';
 import { byId, id } from '../../schemas/fields';
 import { pageOf, pageRequest } from '../../schemas/pages';
-import { listPage } from '../../store/paging';
+import { listPage, SOONEST_FIRST } from '../../store/paging';
 import { openProjectIds, requireInProject } from '../projects/lookup';
 import { cancelEvent, recordEventChange } from './changes';
 
@@ -27,10 +27,7 @@ export const eventRoutes = {
         store.events,
         {
           where,
-          orderBy: [
-            ['startsAt', 'asc'],
-            ['seq', 'asc'],
-          ],
+          orderBy: SOONEST_FIRST,
         },
         request,
       );

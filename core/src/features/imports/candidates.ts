@@ -1,6 +1,7 @@
 import { limits } from '../../rules/limits';
+import { shorten } from '../../rules/shorten';
 import type { ColumnMapping, ImportField, ImportNote, ImportRow } from '../../schemas/imports';
-import { assigneeReader, quoted, readPoints, readStatus, readTitle, shortened, type Assignable } from './cells';
+import { assigneeReader, quoted, readPoints, readStatus, readTitle, type Assignable } from './cells';
 import { filledCells, type SourceRecord } from './records';
 import type { SourceTable } from './sourceTable';
 
@@ -31,7 +32,12 @@ function skipReason({ cells }: SourceRecord, header: string[], title: string): s
 }
 
 function skipped(record: SourceRecord, reason: string, title = ''): ImportNote {
-  return { row: record.row, title: title || readTitle(filledCells(record).join(' ')).value, outcome: 'skipped', reason };
+  return {
+    row: record.row,
+    title: title || readTitle(filledCells(record).join(' ')).value,
+    outcome: 'skipped',
+    reason,
+  };
 }
 
 /** Sorts a table's rows into open work and the rest. */
@@ -46,7 +52,8 @@ export function readCandidates(
   const earlier = new Map<string, { row: number; count: number }>();
 
   for (const record of records) {
-    const cell = (field: ImportField): string => mapping[field].map((column) => record.cells[column]).find(Boolean) ?? '';
+    const cell = (field: ImportField): string =>
+      mapping[field].map((column) => record.cells[column]).find(Boolean) ?? '';
     const title = readTitle(cell('title'));
     const status = readStatus(cell('status'));
     const reason = skipReason(record, header, title.value);
@@ -57,7 +64,7 @@ export function readCandidates(
 
     const points = readPoints(cell('points'));
     const assignee = readAssignee(cell('assignee'));
-    const key = shortened(cell('key'), limits.title);
+    const key = shorten(cell('key'), limits.title);
     const task: ImportRow = [title.value, points.value, status.value, assignee.value, key];
     const flags = [title, points, status, assignee].flatMap(({ flag }) => flag ?? []);
 

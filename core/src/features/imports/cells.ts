@@ -1,4 +1,5 @@
 import { limits } from '../../rules/limits';
+import { shorten } from '../../rules/shorten';
 import type { TaskStatus } from '../../schemas/tasks';
 import type { Member } from '../../schemas/teams';
 import { bareWords } from './headers';
@@ -15,12 +16,7 @@ const FORMULA_GUARD = /^'(?=[=+\-@＝＋－＠])/;
 
 export const isNumeric = (cell: string): boolean => NUMBER.test(cell);
 
-/** At most `max` characters, never ending in half of one. */
-export function shortened(text: string, max: number): string {
-  return text.length <= max ? text : `${text.slice(0, max - 1).replace(/[\uD800-\uDBFF]$/, '')}…`;
-}
-
-export const quoted = (cell: string): string => `“${shortened(cell, 40)}”`;
+export const quoted = (cell: string): string => `“${shorten(cell, 40)}”`;
 
 export function readTitle(cell: string): Reading<string> {
   const title = cell
@@ -29,7 +25,7 @@ export function readTitle(cell: string): Reading<string> {
     .replace(/\s+/g, ' ')
     .trim()
     .normalize('NFC');
-  const value = shortened(title, limits.title);
+  const value = shorten(title, limits.title);
   return value === title ? { value } : { value, flag: `The title is cut to ${limits.title} characters` };
 }
 

@@ -8,16 +8,16 @@ import { listPage, NEWEST_FIRST } from '../../store/paging';
 import { forgetMentionsOf } from '../activity/forget';
 import { recordActivity } from '../activity/record';
 import { checkLink, openProjectIds, requireInProject, requireProject } from '../projects/lookup';
-import { checkMember } from '../teams/membership';
+import { checkMember, hasLeft } from '../teams/membership';
 
 async function reportIfSerious(context: MemberContext, before: Bug | null, bug: Bug): Promise<void> {
   if (!entersRollup(before?.severity ?? null, bug.severity)) return;
-  const happened = before ? `raised a bug to ${bug.severity}` : `logged a ${bug.severity} bug`;
+  const happened = before ? `Bug raised to ${bug.severity}` : `New ${bug.severity} bug`;
   await recordActivity(context, {
     type: 'qa_bug',
     projectId: bug.projectId,
     refId: bug.id,
-    summary: `${context.user.displayName} ${happened}: ${bug.title}`,
+    summary: `${happened}: ${bug.title}`,
   });
 }
 
@@ -74,6 +74,8 @@ export const bugRoutes = {
       const before = await requireInProject(context, store.bugs, bugId);
       await checkMember(context, changes.assigneeId, 'assigneeId');
       await checkLink(store.releases, changes.releaseId, before.projectId, 'releaseId');
+      const reopens = !isOpenBug(before) && isOpenBug({ status: changes.status ?? before.status });
+      if (reopens && (await hasLeft(context, before.assigneeId))) changes.assigneeId ??= null;
       const bug = await store.bugs.update(before, changes);
       await reportIfSerious(context, before, bug);
       return bug;
@@ -89,7 +91,7 @@ export const bugRoutes = {
       const { store } = context;
       const bug = await requireInProject(context, store.bugs, input.id);
       await store.focusItems.updateWhere({ refId: bug.id }, { refType: 'free', refId: null });
-      await forgetMentionsOf(context, bug);
+      await forgetMentionsOf(context, [bug.id]);
       await store.bugs.remove({ id: bug.id });
     },
   }),

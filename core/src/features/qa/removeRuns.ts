@@ -12,9 +12,9 @@ export async function removeRuns(
   const { store } = scope;
   const { projectId } = where;
   const runs = await store.testRuns.pick(['id'], { where, limit: RUNS_AT_A_TIME });
-  const ids = { in: runs.map(({ id }) => id) };
-  await store.bugs.updateWhere({ projectId, sourceRunId: ids }, { sourceRunId: null });
-  for (const { id } of runs) await forgetMentionsOf(scope, { id, projectId });
-  await store.testRuns.remove({ id: ids });
+  const ids = runs.map(({ id }) => id);
+  await store.bugs.updateWhere({ projectId, sourceRunId: { in: ids } }, { sourceRunId: null });
+  await forgetMentionsOf(scope, ids);
+  await store.testRuns.remove({ id: { in: ids } });
   if (runs.length === RUNS_AT_A_TIME) await removeRuns(scope, where);
 }

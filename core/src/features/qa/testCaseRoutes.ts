@@ -62,7 +62,7 @@ export const testCaseRoutes = {
     async run(context, input) {
       const testCase = await requireInProject(context, context.store.testCases, input.id);
       await removeRuns(context, { projectId: testCase.projectId, testCaseId: testCase.id });
-      await forgetMentionsOf(context, testCase);
+      await forgetMentionsOf(context, [testCase.id]);
       await context.store.testCases.remove({ id: testCase.id });
     },
   }),

@@ -72,7 +72,7 @@ export const testRunRoutes = {
           type: 'qa_run_failed',
           projectId: run.projectId,
           refId: run.id,
-          summary: `${user.displayName}’s test run failed at step ${step}: ${run.title}`,
+          summary: `Test run failed at step ${step}: ${run.title}`,
         });
       }
       return store.testRuns.update(run, markNextStep(run, result, latest(editedAt, run.createdAt)));

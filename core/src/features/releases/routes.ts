@@ -16,6 +16,7 @@ import {
   timelineEntrySchema,
   type Release,
 } from '../../schemas/releases';
+import { forgetMentionsOf } from '../activity/forget';
 import { recordHistory } from '../history/record';
 import { requireInProject, requireProject } from '../projects/lookup';
 import { readTimeline } from './timeline';
@@ -150,6 +151,7 @@ export const releaseRoutes = {
         await table.updateWhere({ releaseId }, { releaseId: null });
       }
       await store.history.remove({ refId: releaseId, refType: 'release' });
+      await forgetMentionsOf(context, [releaseId]);
       await store.releases.remove({ id: releaseId });
     },
   }),

@@ -1,7 +1,7 @@
 import type { MemberContext } from '../../api/context';
 import { conflict } from '../../api/errors';
 import { route } from '../../api/route';
-import { dayInZone } from '../../rules/dates';
+import { dayInZone, latest } from '../../rules/dates';
 import { limits } from '../../rules/limits';
 import { byId, id } from '../../schemas/fields';
 import { newSpendRequest, spendChangesSchema, spendEntrySchema, type SpendEntry } from '../../schemas/spend';
@@ -16,7 +16,7 @@ function recordSpend(
   entry: SpendEntry,
   { before, after }: { before?: string; after?: string },
 ): Promise<void> {
-  return recordHistory(context, sprint.timeZone, [
+  return recordHistory({ ...context, editedAt: latest(context.editedAt, entry.createdAt) }, sprint.timeZone, [
     {
       kind: !before ? 'spend_added' : after ? 'spend_changed' : 'spend_deleted',
       refType: 'spend',
@@ -37,9 +37,16 @@ export const spendRoutes = {
     input: newSpendRequest,
     output: spendEntrySchema,
     status: 201,
-    async run(context, { id: entryId, sprintId, amount, note, date }) {
+    async run(context, { id: entryId, sprintId, amount, currency, note, date }) {
       const { store } = context;
       const sprint = await requireInProject(context, store.sprints, sprintId, 'sprintId');
+      if (currency && currency !== sprint.currency) {
+        throw conflict(
+          'other_currency',
+          `${sprint.name} is now in ${sprint.currency}, not ${currency}`,
+          'currency',
+        );
+      }
       if ((await store.spend.count({ sprintId })) >= limits.sprintSpendEntries) {
         throw conflict('too_many', `A sprint holds up to ${limits.sprintSpendEntries} spend entries`);
       }

@@ -1,5 +1,6 @@
 import type { MemberContext, TeamScope } from '../../api/context';
 import { conflict, invalid } from '../../api/errors';
+import { eventCancellation } from '../../rules/events';
 import { daysOffWithin, sprintLengthProblem } from '../../rules/sprints';
 import type { Sprint, SprintChanges, SprintPlan } from '../../schemas/sprints';
 import { definedFields } from '../../store/table';
@@ -10,11 +11,19 @@ import { amountIn } from './amounts';
 export function checkPlan(plan: SprintPlan): Pick<Sprint, 'budgetTotal' | 'daysOff'> {
   const problem = sprintLengthProblem(plan);
   if (problem) throw invalid('endDate', problem);
-  return { budgetTotal: amountIn(plan.currency, plan.budgetTotal, 'budgetTotal'), daysOff: daysOffWithin(plan) };
+  return {
+    budgetTotal: amountIn(plan.currency, plan.budgetTotal, 'budgetTotal'),
+    daysOff: daysOffWithin(plan),
+  };
 }
 
-export async function changeSprint({ store }: TeamScope, sprint: Sprint, changes: SprintChanges): Promise<Sprint> {
-  if (sprint.state === 'closed') throw conflict('sprint_closed', `${sprint.name} is closed, so it can’t change`);
+export async function changeSprint(
+  { store }: TeamScope,
+  sprint: Sprint,
+  changes: SprintChanges,
+): Promise<Sprint> {
+  if (sprint.state === 'closed')
+    throw conflict('sprint_closed', `${sprint.name} is closed, so it can’t change`);
   const plan = { ...sprint, ...definedFields(changes) };
   if (plan.currency !== sprint.currency && (await store.spend.count({ sprintId: sprint.id })) > 0) {
     throw conflict('currency_locked', `This sprint already has spend in ${sprint.currency}`, 'currency');
@@ -28,13 +37,12 @@ export async function deleteSprint(context: MemberContext, { id: sprintId }: Spr
   const taskIds = (await store.tasks.pick(['id'], { where: { sprintId } })).map(({ id }) => id);
   await removeTasks(context, taskIds);
   for (const event of await store.events.list({ where: { sprintId, cancelledAt: null } })) {
-    await store.events.update(event, { cancelledAt: now, revision: event.revision + 1 });
+    await store.events.update(event, eventCancellation(event, now));
   }
   await store.history.remove({ refId: { in: taskIds } });
   await store.history.remove({ sprintId, refType: { in: ['sprint', 'spend', 'event'] } });
   await store.history.updateWhere({ sprintId }, { sprintId: null });
   await store.changeRequests.updateWhere({ sprintId }, { sprintId: null });
-  await store.messages.updateWhere({ linkId: sprintId }, { linkType: null, linkId: null });
   await store.spend.remove({ sprintId });
   await store.sprintSnapshots.remove({ id: sprintId });
   await store.sprints.remove({ id: sprintId });

@@ -3,6 +3,7 @@ import { dayInZone, type Day } from '../../rules/dates';
 import { withFigures } from '../../rules/sprintView';
 import type { Sprint } from '../../schemas/sprints';
 import type { SprintView } from '../../schemas/sprintView';
+import { SOONEST_FIRST } from '../../store/paging';
 
 async function buildView({ store }: TeamScope, sprint: Sprint, today: Day): Promise<SprintView> {
   const where = { sprintId: sprint.id };
@@ -12,10 +13,7 @@ async function buildView({ store }: TeamScope, sprint: Sprint, today: Day): Prom
     spend: await store.spend.list({ where }),
     events: await store.events.list({
       where: { ...where, cancelledAt: null },
-      orderBy: [
-        ['startsAt', 'asc'],
-        ['seq', 'asc'],
-      ],
+      orderBy: SOONEST_FIRST,
     }),
     changeRequests: await store.changeRequests.list({ where }),
     snapshot: sprint.state === 'closed' ? await store.sprintSnapshots.get(sprint.id) : null,

@@ -1,6 +1,7 @@
 import type { Viewer } from '../../offline/projection';
 import { applyToList, applyToRow, oldestFirst, type RowChange } from '../../offline/rowChanges';
 import { latest } from '../../rules/dates';
+import { compareEvents } from '../../rules/events';
 import { withFigures } from '../../rules/sprintView';
 import type { SprintView } from '../../schemas/sprintView';
 import type { TableName } from '../../schemas/tables';
@@ -27,7 +28,7 @@ export function applyToSprintView(
     spend: applyToList(view.spend, changes, 'spend', { belongs, compare: oldestFirst }),
     events: applyToList(view.events, changes, 'events', {
       belongs: (event) => belongs(event) && !event.cancelledAt,
-      compare: (a, b) => Date.parse(a.startsAt) - Date.parse(b.startsAt) || oldestFirst(a, b),
+      compare: compareEvents,
     }),
     today: latest(view.today, viewer.dayIn(view.sprint.timeZone)),
   };

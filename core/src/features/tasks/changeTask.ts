@@ -7,7 +7,7 @@ import type { Sprint } from '../../schemas/sprints';
 import type { Task, TaskChanges } from '../../schemas/tasks';
 import { recordHistory } from '../history/record';
 import { checkLink } from '../projects/lookup';
-import { checkMember } from '../teams/membership';
+import { checkMember, hasLeft } from '../teams/membership';
 import { checkRoomFor } from './addTasks';
 import { taskHappenings } from './happenings';
 
@@ -37,6 +37,8 @@ export async function changeTask(context: MemberContext, task: Task, requested: 
     throw conflict('task_done', 'This task is done, so it can’t be blocked', 'blockedReason');
   }
   await checkMember(context, changes.assigneeId, 'assigneeId');
+  const reopens = task.status === 'done' && changes.status !== undefined;
+  if (reopens && (await hasLeft(context, task.assigneeId))) changes.assigneeId ??= null;
   await checkLink(store.releases, changes.releaseId, task.projectId, 'releaseId');
   if (changes.sprintId) {
     await checkLink(store.sprints, changes.sprintId, task.projectId, 'sprintId');

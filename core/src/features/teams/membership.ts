@@ -70,3 +70,8 @@ export async function checkMember(
 ): Promise<void> {
   if (userId) await requireMember(scope, userId, field);
 }
+
+/** Finished work keeps the name of someone who has left. Once it is reopened, it must not wait for them. */
+export async function hasLeft({ store }: TeamScope, userId: string | null): Promise<boolean> {
+  return userId !== null && Boolean((await store.members.get(userId))?.leftAt);
+}

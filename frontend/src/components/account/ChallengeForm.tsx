@@ -8,13 +8,19 @@ import { SubmitButton } from '@/components/form';
 import { Button, Column, Notice } from '@/components/ui';
 import { useAction } from '@/hooks/useAction';
 import { useEditForm } from '@/hooks/useEditForm';
-import type { Challenge, SignIn } from '@/hooks/useSignIn';
+import type { PendingSignIn, SignIn } from '@/hooks/useSignIn';
 import { showSnack } from '@/store/snackbar';
 import { CodeField, PasswordField } from './SecretFields';
 
 const unasked = z.string().transform(() => undefined);
 
-export function ChallengeForm({ signIn, challenge }: { signIn: SignIn; challenge: Challenge }): ReactElement {
+export function ChallengeForm({
+  signIn,
+  challenge,
+}: {
+  signIn: SignIn;
+  challenge: PendingSignIn;
+}): ReactElement {
   const { t } = useTranslation();
   const { purpose, codeSentTo: email, passwordReason } = challenge;
   const resending = useAction();

@@ -12,7 +12,7 @@ export function SignOutButton(): ReactElement {
   const { run, problem } = useAction();
 
   async function signOut(): Promise<void> {
-    const count = unsentCount(workspace);
+    const count = await unsentCount(workspace);
     const question = {
       title: t('account.signOut.title'),
       message: t('account.signOut.unsent', { count }),

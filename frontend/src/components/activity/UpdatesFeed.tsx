@@ -1,3 +1,4 @@
+import { activityItemTypes } from '@cockpit/core/rules/notifications';
 import type { ActivityEntry, ActivityType } from '@cockpit/core/schemas/activity';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +7,7 @@ import { useMembers } from '@/hooks/useMembers';
 import { useProject } from '@/hooks/useProjects';
 import { useUpdates } from '@/hooks/useUpdates';
 import { formatAgo } from '@/lib/format';
-import { activityItemTypes, openItem } from '@/lib/links';
+import { openItem } from '@/lib/links';
 import { useClock } from '@/store/clock';
 import type { Tone } from '@/theme';
 
@@ -27,7 +28,11 @@ function UpdateRow({ entry }: { entry: ActivityEntry }): ReactElement {
     <ListRow
       {...looks[entry.type]}
       title={entry.summary}
-      subtitle={t('activity.byline', { project: project?.key, name: nameOf(entry.actorId), ago: formatAgo(entry.createdAt, now) })}
+      subtitle={t('activity.byline', {
+        project: project?.key,
+        name: nameOf(entry.actorId),
+        ago: formatAgo(entry.createdAt, now),
+      })}
       onPress={() => openItem(activityItemTypes[entry.type], entry.refId)}
     />
   );

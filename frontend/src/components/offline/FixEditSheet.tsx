@@ -1,13 +1,15 @@
+import { isCurrency } from '@cockpit/core/rules/currencies';
 import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
-import { FormSheet, NumberField, TextField } from '@/components/form';
+import { AmountField, DateField, FormSheet, NumberField, TextField } from '@/components/form';
 import { Notice } from '@/components/ui';
 import { useEditForm } from '@/hooks/useEditForm';
 import { useWorkspace } from '@/hooks/useWorkspace';
 import type { Edit } from '@/lib/edits/edit';
 import { explainRefusal } from '@/lib/edits/refusals';
-import { typedFields } from '@/lib/edits/typedFields';
+import { currencyOf, typedFields } from '@/lib/edits/typedFields';
 
 type Corrections = Record<string, string | number>;
 
@@ -24,6 +26,10 @@ export function FixEditSheet({ edit, onClose }: { edit: Edit; onClose(): void })
       onClose();
     },
   });
+  const typedCurrency = String(useWatch({ control: form.control, name: 'currency' }))
+    .trim()
+    .toUpperCase();
+  const currency = isCurrency(typedCurrency) ? typedCurrency : (currencyOf(edit) ?? '');
 
   return (
     <FormSheet
@@ -36,11 +42,10 @@ export function FixEditSheet({ edit, onClose }: { edit: Edit; onClose(): void })
       {!form.formState.isSubmitted && <Notice tone="warning" text={explainRefusal(edit)} />}
       {fields.map(({ name, kind }) => {
         const field = { form, name, label: t(`offline.fields.${name}`) };
-        return kind === 'number' ? (
-          <NumberField key={name} {...field} signed={name === 'pointsDelta'} />
-        ) : (
-          <TextField key={name} {...field} multiline={kind === 'longText'} />
-        );
+        if (kind === 'number') return <NumberField key={name} {...field} signed={name === 'pointsDelta'} />;
+        if (kind === 'amount') return <AmountField key={name} {...field} currency={currency} whenEmpty="0" />;
+        if (kind === 'day' || kind === 'instant') return <DateField key={name} {...field} kind={kind} />;
+        return <TextField key={name} {...field} multiline={kind === 'longText'} />;
       })}
     </FormSheet>
   );

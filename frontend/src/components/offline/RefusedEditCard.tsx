@@ -5,7 +5,8 @@ import { useWorkspace } from '@/hooks/useWorkspace';
 import { withDependents, type Edit } from '@/lib/edits/edit';
 import { ownRefusals } from '@/lib/edits/failures';
 import { explainRefusal } from '@/lib/edits/refusals';
-import { typedFields } from '@/lib/edits/typedFields';
+import { typedFields, type TypedField } from '@/lib/edits/typedFields';
+import { formatDay, formatInstant } from '@/lib/format';
 import { explainProblem } from '@/lib/problems';
 import { copyText } from '@/services/clipboard';
 import { askToConfirm } from '@/services/confirm';
@@ -16,11 +17,19 @@ function showProblem(error: unknown): void {
   showSnack({ message: explainProblem(error), isProblem: true });
 }
 
+function shownValue({ kind, value }: TypedField): string {
+  const text = String(value);
+  if (kind === 'day') return formatDay(text, 'withYear');
+  return kind === 'instant' ? formatInstant(text) : text;
+}
+
 export function RefusedEditCard({ edit, onFix }: { edit: Edit; onFix(): void }): ReactElement {
   const { t } = useTranslation();
   const { queue } = useWorkspace();
   const ageOf = useEditAge();
-  const fields = typedFields(edit).filter(({ value }) => value !== '');
+  const fields = typedFields(edit)
+    .filter(({ value }) => value !== '')
+    .map((field) => ({ name: field.name, value: shownValue(field) }));
   const isTooOld = edit.refusal?.code === ownRefusals.tooOld;
   const canFix = !isTooOld && typedFields(edit).some(({ kind }) => kind !== 'fixed');
 

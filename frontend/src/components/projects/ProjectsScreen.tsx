@@ -4,23 +4,43 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Badge, Button, Card, Column, EmptyState, Gradient, Icon, ListRow, Loaded, Meter, Row, Screen, Section, Text } from '@/components/ui';
+import {
+  Badge,
+  Button,
+  Card,
+  Column,
+  EmptyState,
+  Gradient,
+  Icon,
+  ListRow,
+  Loaded,
+  Meter,
+  Row,
+  Screen,
+  Section,
+  Text,
+} from '@/components/ui';
 import { useMe } from '@/hooks/useMe';
 import { restoreProject } from '@/hooks/useProjectEdits';
 import { useDeletedProjects, useProjects } from '@/hooks/useProjects';
 import { useToday } from '@/hooks/useToday';
 import { useIsUnsent } from '@/hooks/useUnsentEdits';
 import { formatDayRange, formatInstant } from '@/lib/format';
-import { openItem } from '@/lib/links';
+import { links, openItem } from '@/lib/links';
 import { useClock } from '@/store/clock';
 import { radius, space } from '@/theme';
 import { ProjectFormSheet } from './ProjectFormSheet';
 
-function ProjectCard({ project: { id, name, key, activeSprint, openBugCount } }: { project: ProjectSummary }): ReactElement {
+function ProjectCard({
+  project: { id, name, key, activeSprint, openBugCount },
+}: {
+  project: ProjectSummary;
+}): ReactElement {
   const { t } = useTranslation();
   const isUnsent = useIsUnsent(id);
   const burndown = useToday().data?.sprints.find(({ sprint }) => sprint.id === activeSprint?.id)?.burndown;
-  const progress = burndown && t('sprints.pointsDone', { done: burndown.total - burndown.remaining, total: burndown.total });
+  const progress =
+    burndown && t('sprints.pointsDone', { done: burndown.total - burndown.remaining, total: burndown.total });
   return (
     <Card onPress={() => openItem('project', id)}>
       <Row gap="md">
@@ -32,7 +52,9 @@ function ProjectCard({ project: { id, name, key, activeSprint, openBugCount } }:
             {name}
           </Text>
           <Text variant="meta">
-            {activeSprint ? `${activeSprint.name} · ${formatDayRange(activeSprint.startDate, activeSprint.endDate)}` : t('projects.noActiveSprint')}
+            {activeSprint
+              ? `${activeSprint.name} · ${formatDayRange(activeSprint.startDate, activeSprint.endDate)}`
+              : t('projects.noActiveSprint')}
           </Text>
         </Column>
         <Icon name="chevron-forward" size={18} color="muted" />
@@ -40,7 +62,11 @@ function ProjectCard({ project: { id, name, key, activeSprint, openBugCount } }:
       {progress && <Meter percent={burndown.progressPct ?? 0} label={t('sprints.progress')} />}
       <Row wrap spread>
         {progress && <Text variant="meta">{progress}</Text>}
-        <Badge icon="bug" tone={openBugCount > 0 ? 'warning' : 'muted'} text={t('projects.openBugs', { count: openBugCount })} />
+        <Badge
+          icon="bug"
+          tone={openBugCount > 0 ? 'warning' : 'muted'}
+          text={t('projects.openBugs', { count: openBugCount })}
+        />
         {isUnsent && <Badge icon="time-outline" tone="muted" text={t('common.pending')} />}
       </Row>
     </Card>
@@ -61,7 +87,14 @@ function DeletedProjects(): ReactElement | null {
           key={project.id}
           title={project.name}
           subtitle={t('projects.deleted.until', { date: formatInstant(until, 'long') })}
-          actions={<Button look="ghost" title={t('projects.deleted.restore')} label={t('projects.edits.restore', { name: project.name })} onPress={() => restoreProject(project)} />}
+          actions={
+            <Button
+              look="ghost"
+              title={t('projects.deleted.restore')}
+              label={t('projects.edits.restore', { name: project.name })}
+              onPress={() => restoreProject(project)}
+            />
+          }
         />
       ))}
     </Section>
@@ -80,7 +113,7 @@ export function ProjectsScreen(): ReactElement {
       subtitle={team.name}
       onRefresh={read.refetch}
       actions={[
-        { icon: 'people', label: t('tasks.team.title'), onPress: () => router.push('/team-work') },
+        { icon: 'people', label: t('tasks.team.title'), onPress: () => router.push(links.teamWork()) },
         isLead && { icon: 'add', label: t('projects.new'), onPress: create },
       ]}
     >
@@ -109,5 +142,12 @@ export function ProjectsScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  key: { minWidth: 48, minHeight: 48, paddingHorizontal: space.xs, alignItems: 'center', justifyContent: 'center', borderRadius: radius.control },
+  key: {
+    minWidth: 48,
+    minHeight: 48,
+    paddingHorizontal: space.xs,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.control,
+  },
 });

@@ -65,7 +65,7 @@ export function SprintHeaderCard({ view }: { view: SprintView }): ReactElement {
           style={styles.action}
           icon="people"
           title={t('sprints.team')}
-          onPress={() => router.push(`/team-work?projectId=${sprint.projectId}`)}
+          onPress={() => router.push(links.teamWork(sprint.projectId))}
         />
       </Row>
       {isLead && (

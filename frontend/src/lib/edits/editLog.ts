@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { takingTurns, type Shelf } from '../deviceStorage';
+import { type Shelf } from '../deviceStorage';
 import { storageKeys } from '../storageKeys';
+import { takingTurns } from '../takingTurns';
 import type { Edit } from './edit';
 
 export interface QueueState {

@@ -97,11 +97,12 @@ export async function beginDemo(): Promise<void> {
   await enter({ serverUrl: '', userId: user.id, token, storage: memoryStorage(), demo });
 }
 
-/** The edits and uploads that signing out would lose. */
-export function unsentCount(workspace: Workspace): number {
-  return (
-    workspace.queue.store.getState().edits.length + uploadLaneOf(workspace).store.getState().uploads.length
-  );
+/** The edits, uploads and doc drafts that signing out would lose. */
+export async function unsentCount(workspace: Workspace): Promise<number> {
+  const { edits } = workspace.queue.store.getState();
+  const { uploads } = uploadLaneOf(workspace).store.getState();
+  const drafts = await workspace.shelf.entries(storageKeys.docDrafts);
+  return edits.length + uploads.length + drafts.length;
 }
 
 /** Wipes the device at once, offline too. The server hears of it as soon as it can be reached. */

@@ -3,8 +3,7 @@ import type { DesignFields } from '@cockpit/core/schemas/designs';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Shelf } from '../deviceStorage';
 import { classifyFailure, retryDelay } from '../edits/failures';
-
-const UPLOAD_KEY = 'upload.v1.';
+import { storageKeys } from '../storageKeys';
 
 /** A design whose image is still on the device. */
 export interface Upload {
@@ -49,19 +48,19 @@ export function createUploadLane(options: LaneOptions): UploadLane {
 
   // The shelf is the record, since another tab may have sent or discarded an upload.
   async function reload(): Promise<Upload[]> {
-    const entries = await shelf.entries<Upload>(UPLOAD_KEY);
+    const entries = await shelf.entries<Upload>(storageKeys.uploads);
     const uploads = entries.map(([, upload]) => upload).sort((a, b) => a.order - b.order);
     store.setState({ uploads });
     return uploads;
   }
 
   async function keep(upload: Upload): Promise<void> {
-    await shelf.put(UPLOAD_KEY + upload.design.id, upload);
+    await shelf.put(storageKeys.uploads + upload.design.id, upload);
     await reload();
   }
 
   async function drop(id: string): Promise<void> {
-    await shelf.remove([UPLOAD_KEY + id]);
+    await shelf.remove([storageKeys.uploads + id]);
     await reload();
     await options.removeFile(id);
   }

@@ -1,5 +1,6 @@
 import type { DescribedEvent } from '@cockpit/core/features/events/calendarFile';
 import type { SprintEvent } from '@cockpit/core/schemas/events';
+import { takingTurns } from '@/lib/takingTurns';
 import { entryFacts, findEntries, markedNotes } from './entries';
 import {
   askForAccess,
@@ -15,17 +16,13 @@ import {
 import { factsOf, sameFacts } from './links';
 import type { AddResult, CalendarChoice, CalendarMemory, CalendarService, FollowedEvent } from './types';
 
-let lastTurn: Promise<unknown> = Promise.resolve();
+const takeTurn = takingTurns();
 
 /** Calendar work runs one piece at a time, so a second tap finds the entry that the first one made. */
 function inTurn<Args extends unknown[], Result>(
   work: (...args: Args) => Promise<Result>,
 ): (...args: Args) => Promise<Result> {
-  return (...args) => {
-    const turn = lastTurn.then(() => work(...args));
-    lastTurn = turn.catch(() => undefined);
-    return turn;
-  };
+  return (...args) => takeTurn(() => work(...args));
 }
 
 /** The title and times are the team's. Alarms, notes and the place stay as the user has them. */
