@@ -1,4 +1,5 @@
 import type { Task, TaskStatus } from '../schemas/tasks';
+import { searchable } from './searchable';
 import { latestDoneFirst, taskKey } from './tasks';
 
 export const taskStatuses: readonly TaskStatus[] = ['todo', 'doing', 'done'];
@@ -13,19 +14,15 @@ export interface BoardFilter {
   assigneeId?: string;
 }
 
-function folded(text: string): string {
-  return text.normalize('NFKD').replace(/[\u0300-\u036f]/g, '').replace(/’/g, "'").toLowerCase();
-}
-
 /** Every word must be in the title or the key, in any case and order. `app 12` and `#12` find APP-12 too. */
 function searchTest({ projectKey, search }: BoardFilter): (task: Task) => boolean {
-  const query = folded(search).trim();
+  const query = searchable(search).trim();
   if (!query) return () => true;
   const [, number] = new RegExp(`^(?:${projectKey}[\\s-]*|#)(\\d+)$`, 'i').exec(query) ?? [];
   const words = query.split(/\s+/);
   return (task) => {
-    if (number) return task.number === Number(number) || folded(task.title).includes(query);
-    const text = folded(task.title);
+    if (number) return task.number === Number(number) || searchable(task.title).includes(query);
+    const text = searchable(task.title);
     const key = taskKey(projectKey, task)?.toLowerCase();
     return words.every((word) => text.includes(word) || word === key || word === String(task.number));
   };
@@ -36,7 +33,8 @@ export function boardColumns(tasks: readonly Task[], filter: BoardFilter): Recor
   const matches = searchTest(filter);
   const columns: Record<TaskStatus, Task[]> = { todo: [], doing: [], done: [] };
   for (const task of tasks) {
-    if ((!filter.assigneeId || task.assigneeId === filter.assigneeId) && matches(task)) columns[task.status].push(task);
+    if ((!filter.assigneeId || task.assigneeId === filter.assigneeId) && matches(task))
+      columns[task.status].push(task);
   }
   columns.done.sort(latestDoneFirst);
   return columns;

@@ -51,7 +51,9 @@ export async function changeDoc(
   baseRevision: number,
 ): Promise<{ didConflict: boolean }> {
   const touch = { updatedAt: currentInstant(), updatedBy: currentWorkspace().userId };
-  const set = { ...changes, ...decisionFields({ ...doc, ...changes }), ...touch };
+  // Unsent text keeps the revision that it was based on, or the next save would claim to have seen a newer one.
+  const base = changes.body !== undefined && { revision: baseRevision };
+  const set = { ...changes, ...decisionFields({ ...doc, ...changes }), ...touch, ...base };
   const outcome = await saveEdit(
     'PATCH /docs/:id',
     { id: doc.id, ...changes, baseRevision, deviceId: deviceId() },

@@ -1,7 +1,10 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo, Alert } from 'react-native';
 import { keepDraft } from '@/hooks/useDocDraft';
+import { changeDoc } from '@/hooks/useDocs';
+import { projectionOf } from '@/lib/cache/queryClient';
 import { queueEdit } from '@/lib/edits';
+import { viewerAt } from '@/lib/viewer';
 import { useAccount } from '@/store/account';
 import { renderApp } from './support/renderApp';
 
@@ -63,6 +66,20 @@ it('fixes spend that was typed in a currency that the sprint no longer has', asy
   await waitFor(() => expect(queue.store.getState().edits).toEqual([]));
   const view = await api.request('GET /sprints/:id', { id });
   expect(view.spend).toMatchObject([{ amount: '3200', date: '2027-03-03' }]);
+});
+
+it('shows unsent doc text at its own revision, so that saving on top of it can’t overwrite a teammate', async () => {
+  const { api, demo, queue, userId } = await renderApp();
+  const projectId = (await api.request('GET /projects', {})).items[0]!.id;
+  const { id } = await api.request('POST /docs', { projectId, kind: 'note', title: 'Fares', body: 'First' });
+  const doc = await api.request('GET /docs/:id', { id });
+  demo!.standIn.failWith('timeout');
+  await act(() => changeDoc(doc, { body: 'Mine' }, doc.revision));
+
+  const newer = { ...doc, body: 'Theirs', revision: doc.revision + 1 };
+  const changes = queue.store.getState().edits.flatMap((edit) => edit.changes);
+  const shown = projectionOf('GET /docs/:id').apply!(newer, changes, { id }, viewerAt(userId));
+  expect(shown).toMatchObject({ body: 'Mine', revision: doc.revision });
 });
 
 it('asks before signing out with an unsaved doc draft', async () => {

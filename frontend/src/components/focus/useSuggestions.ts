@@ -1,4 +1,5 @@
 import { openItemFor } from '@cockpit/core/rules/focus';
+import { searchable } from '@cockpit/core/rules/searchable';
 import type { Today } from '@cockpit/core/schemas/today';
 import type { FocusDraft } from '@/hooks/useFocusEdits';
 import { useProjects } from '@/hooks/useProjects';
@@ -13,12 +14,6 @@ export interface Suggestion {
 }
 
 const MOST_OF_A_KIND = 12;
-
-const searchable = (text: string): string =>
-  text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
 
 /** With nothing typed, the user's own open tasks and bugs. With text, those that match, and then anyone's tasks. */
 export function useSuggestions(today: Today, typed: string): Suggestion[] {
