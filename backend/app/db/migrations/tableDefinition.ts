@@ -59,6 +59,7 @@ export async function createTable(
       .on(name)
       .columns([...scope, ...columns])
       .unique();
-    await (where ? index.where(sql.raw<boolean>(where)) : index).execute();
+    // Without `is true`, SQLite plans each query on the same column again whenever it runs.
+    await (where ? index.where(sql.raw<boolean>(`(${where}) is true`)) : index).execute();
   }
 }
