@@ -1,4 +1,5 @@
 /* global __dirname */
+const { readFileSync } = require('node:fs');
 const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
@@ -18,7 +19,11 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
-// These are written into the code, and Metro's cache would otherwise keep their old values.
-config.cacheVersion += [process.env.EXPO_PUBLIC_SENTRY_DSN, process.env.EXPO_PUBLIC_SERVER_URL].join('');
+// These shape the built code, and Metro's cache would otherwise keep their old values.
+config.cacheVersion += [
+  readFileSync(require.resolve('./babel.config.js')),
+  process.env.EXPO_PUBLIC_SENTRY_DSN,
+  process.env.EXPO_PUBLIC_SERVER_URL,
+].join('');
 
 module.exports = config;

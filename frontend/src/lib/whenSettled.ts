@@ -1,8 +1,14 @@
-const SETTLE_MS = 1_500;
+const SETTLE_MS = 1_000;
 
-let settled: Promise<void> | undefined;
+let settle: () => void;
+const settled = new Promise<void>((resolve) => (settle = resolve));
 
 /** Resolves once the first screen has had the network and the processor to itself for a moment. */
 export function whenSettled(): Promise<void> {
-  return (settled ??= new Promise((resolve) => setTimeout(resolve, SETTLE_MS)));
+  return settled;
+}
+
+export function noteFirstScreenShown(): () => void {
+  const timer = setTimeout(settle, SETTLE_MS);
+  return () => clearTimeout(timer);
 }

@@ -6,13 +6,28 @@ import { openProjectIds } from '../projects/lookup';
 
 export const DIGEST_ENTRIES = 100;
 
+async function newestSeqOfTeammates({ store, member }: MemberContext): Promise<number> {
+  let newest = 0;
+  for (const { id } of await store.members.pick(['id'], { where: { id: { not: member.id } } })) {
+    const [entry] = await store.history.pick(['seq'], {
+      where: { actorId: id },
+      orderBy: NEWEST_FIRST,
+      limit: 1,
+    });
+    newest = Math.max(newest, entry?.seq ?? 0);
+  }
+  return newest;
+}
+
 /** Read by `seq` and not by time, so an edit that waited offline is still news when it arrives. */
 export async function readDigest(context: MemberContext): Promise<Digest> {
   const { store, member } = context;
   const seenSeq = (await store.digestMarks.get(member.id))?.throughSeq ?? member.seq;
+  // Starting from the teammates' newest entry skips the caller's own, which for someone alone is all history.
+  const newest = await newestSeqOfTeammates(context);
   const entries = await store.history.list({
     where: {
-      seq: { gt: seenSeq },
+      seq: { gt: seenSeq, lte: newest },
       kind: { in: digestKinds },
       actorId: { not: member.id },
       projectId: { in: await openProjectIds(context) },

@@ -1,11 +1,14 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { Column, Row, Text } from '@/components/ui';
 import { useIsWide } from '@/hooks/useIsWide';
 import type { Day } from '@cockpit/core/rules/dates';
-import { colors } from '@/theme';
+import { colors, sizes, space } from '@/theme';
 import { DayChart, plotFor, type ChartData } from './DayChart';
+
+// The screen's gutter, and a card's border and padding, on both sides.
+const CARD_MARGINS = (space.lg + 1 + space.lg) * 2;
 
 interface ChartAreaProps {
   data: ChartData;
@@ -16,7 +19,8 @@ interface ChartAreaProps {
 
 /** A chart at the width that it is given, over its legend. */
 export function ChartArea({ data, selectedDay, surface }: ChartAreaProps): ReactElement {
-  const [width, setWidth] = useState(0);
+  // On a phone the first guess is right, which saves drawing the chart a frame late.
+  const [width, setWidth] = useState(Math.min(useWindowDimensions().width, sizes.column) - CARD_MARGINS);
   const height = useIsWide() ? 260 : 190;
   const { style, ...handlers } = surface((offset) => plotFor(data, width, height).dayAt(offset));
   return (
@@ -28,7 +32,7 @@ export function ChartArea({ data, selectedDay, surface }: ChartAreaProps): React
         onLayout={({ nativeEvent }) => nativeEvent.layout.width > 0 && setWidth(nativeEvent.layout.width)}
       >
         <View aria-hidden style={styles.drawing}>
-          {width > 0 && <DayChart {...data} width={width} height={height} selectedDay={selectedDay} />}
+          <DayChart {...data} width={width} height={height} selectedDay={selectedDay} />
         </View>
       </View>
       <Row wrap gap="md" aria-hidden style={styles.legend}>

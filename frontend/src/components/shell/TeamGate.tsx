@@ -1,5 +1,5 @@
 import { Redirect, Stack } from 'expo-router';
-import { useEffect, useMemo, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, useMemo, type ReactElement } from 'react';
 import { SignInGate } from '@/components/account/SignInGate';
 import { Loaded, Screen } from '@/components/ui';
 import { useCalendarFollowUp } from '@/hooks/useCalendarFollowUp';
@@ -8,8 +8,10 @@ import { TeammateContext, useMeRead } from '@/hooks/useMe';
 import { useMembers } from '@/hooks/useMembers';
 import { useNotifications } from '@/hooks/useNotifications';
 import { useProjects } from '@/hooks/useProjects';
+import { useToday } from '@/hooks/useToday';
 import { useUploadLane } from '@/hooks/useUploadLane';
 import { links } from '@/lib/links';
+import { noteFirstScreenShown } from '@/lib/whenSettled';
 import { useAccount } from '@/store/account';
 
 /** What runs whichever screen is open. Members and projects are read so that every screen has them offline. */
@@ -20,12 +22,22 @@ function BackgroundWork(): null {
   useCalendarFollowUp();
   useUploadLane();
   useNotifications();
+  const isShown = useToday().status !== 'loading';
+  useEffect(() => (isShown ? noteFirstScreenShown() : undefined), [isShown]);
   useEffect(() => useAccount.setState({ returnTo: null }), []);
+  return null;
+}
+
+/** Asks for Today beside the user, not after. */
+function HeadStart(): null {
+  useToday();
+  useProjects();
   return null;
 }
 
 function SignedIn(): ReactElement {
   const read = useMeRead();
+  const hasPainted = useDeferredValue(read.status === 'ready', false);
   const { user, team, role } = read.data ?? {};
   const me = useMemo(
     () => (user && team && role ? { user, team, role, isLead: role === 'lead' } : null),
@@ -34,6 +46,7 @@ function SignedIn(): ReactElement {
   if (!me) {
     return (
       <Screen>
+        {read.status === 'loading' && <HeadStart />}
         <Loaded read={read}>{() => <Redirect href={links.teamSetup} />}</Loaded>
       </Screen>
     );
@@ -44,7 +57,7 @@ function SignedIn(): ReactElement {
         <Stack.Screen name="(tabs)" />
         <Stack.Screen name="task/[id]" options={{ presentation: 'transparentModal', animation: 'none' }} />
       </Stack>
-      <BackgroundWork />
+      {hasPainted && <BackgroundWork />}
     </TeammateContext>
   );
 }

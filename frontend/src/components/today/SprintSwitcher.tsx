@@ -1,5 +1,5 @@
 import type { SprintView } from '@cockpit/core/schemas/sprintView';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { verdictOn } from '@/components/burndown/verdict';
@@ -14,7 +14,11 @@ interface SummaryProps {
   onChoose(sprintId: string): void;
 }
 
-function SprintSummaryRow({ view, isChosen, onChoose }: SummaryProps): ReactElement {
+const SprintSummaryRow = memo(function SprintSummaryRow({
+  view,
+  isChosen,
+  onChoose,
+}: SummaryProps): ReactElement {
   const { t } = useTranslation();
   const { sprint, burndown, budget } = view;
   const { headline, icon, tone } = verdictOn(view);
@@ -39,7 +43,7 @@ function SprintSummaryRow({ view, isChosen, onChoose }: SummaryProps): ReactElem
       <Text variant="label">{formatPercent(burndown.progressPct)}</Text>
     </Tap>
   );
-}
+});
 
 interface SprintSwitcherProps extends Pick<SummaryProps, 'onChoose'> {
   sprints: SprintView[];

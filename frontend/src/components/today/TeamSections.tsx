@@ -9,10 +9,8 @@ import { InviteCard } from '@/components/team/InviteCard';
 import { useMe } from '@/hooks/useMe';
 import { useMembers } from '@/hooks/useMembers';
 
-export function AroundTheTeam({
-  reviewQueue,
-  sprints,
-}: Pick<Today, 'reviewQueue' | 'sprints'>): ReactElement {
+export const AroundTheTeam = memo(function AroundTheTeam({ today }: { today: Today }): ReactElement {
+  const { reviewQueue, sprints } = today;
   const { team } = useMe();
   const isAlone = useMembers().current.length === 1;
   return (
@@ -23,7 +21,7 @@ export function AroundTheTeam({
       <BlockedWorkSection sprints={sprints} />
     </>
   );
-}
+});
 
 export const ComingUp = memo(function ComingUp({ nextDemo }: Pick<Today, 'nextDemo'>): ReactElement {
   return (

@@ -1,12 +1,13 @@
 import type { SprintView } from '@cockpit/core/schemas/sprintView';
 import type { Today } from '@cockpit/core/schemas/today';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BurndownCard } from '@/components/burndown/BurndownCard';
 import { FocusSection } from '@/components/focus/FocusSection';
 import { BudgetCard } from '@/components/spend/BudgetCard';
 import { Column, Loaded, Screen, SideBySide } from '@/components/ui';
+import { useIsWide } from '@/hooks/useIsWide';
 import { useMe } from '@/hooks/useMe';
 import { usePreference } from '@/hooks/usePreference';
 import { useProject } from '@/hooks/useProjects';
@@ -16,11 +17,12 @@ import { AroundTheTeam, ComingUp } from './TeamSections';
 import { HeadlineFigures } from './HeadlineFigures';
 import { NoSprint } from './NoSprint';
 import { SprintSwitcher } from './SprintSwitcher';
-import { useIsWide } from '@/hooks/useIsWide';
 
 function TodayColumns({ today, view }: { today: Today; view: SprintView | undefined }): ReactElement {
   const isWide = useIsWide();
-  const comingUp = <ComingUp nextDemo={today.nextDemo} />;
+  // The chart and the focus list paint first, at launch and after each tick.
+  const rest = useDeferredValue<Today | null>(today, null);
+  const comingUp = rest && <ComingUp nextDemo={rest.nextDemo} />;
   return (
     <SideBySide>
       <Column gap="xxl">
@@ -32,7 +34,7 @@ function TodayColumns({ today, view }: { today: Today; view: SprintView | undefi
       </Column>
       <Column gap="xxl">
         <FocusSection today={today} />
-        <AroundTheTeam reviewQueue={today.reviewQueue} sprints={today.sprints} />
+        {rest && <AroundTheTeam today={rest} />}
         {!isWide && comingUp}
       </Column>
     </SideBySide>

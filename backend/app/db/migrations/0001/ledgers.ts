@@ -28,7 +28,14 @@ export const ledgers: TableDefinitions = {
       points: 'int?',
       day: 'text',
     },
-    indexes: [['seq'], ['refId', 'seq'], ['sprintId', 'day', 'seq'], ['day', 'seq']],
+    indexes: [
+      ['seq'],
+      ['refId', 'seq'],
+      ['sprintId', 'day', 'seq'],
+      ['day', 'seq'],
+      ['sprintId', 'seq'],
+      ['actorId', 'seq'],
+    ],
   },
   digestMarks: { owner: 'team', columns: { throughSeq: 'int' } },
 };
