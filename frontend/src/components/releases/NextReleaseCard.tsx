@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, useDeferredValue, type ComponentProps, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, Section } from '@/components/ui';
 import { useProject } from '@/hooks/useProjects';
@@ -7,11 +7,11 @@ import { useNextRelease } from '@/hooks/useReleases';
 import { links, openItem } from '@/lib/links';
 import { ReleaseSummary } from './ReleaseSummary';
 
-export function NextReleaseCard(): ReactElement | null {
+const ReleaseSection = memo(function ReleaseSection({
+  release,
+}: Pick<ComponentProps<typeof ReleaseSummary>, 'release'>): ReactElement {
   const { t } = useTranslation();
-  const release = useNextRelease().data?.release;
-  const project = useProject(release?.projectId);
-  if (!release) return null;
+  const project = useProject(release.projectId);
   return (
     <Section
       title={t('releases.next')}
@@ -29,4 +29,10 @@ export function NextReleaseCard(): ReactElement | null {
       </Card>
     </Section>
   );
+});
+
+/** It follows a frame behind, so that ticking a task paints sooner. */
+export function NextReleaseCard(): ReactElement | null {
+  const release = useDeferredValue(useNextRelease().data?.release);
+  return release ? <ReleaseSection release={release} /> : null;
 }

@@ -47,15 +47,20 @@ const SprintSummaryRow = memo(function SprintSummaryRow({
 
 interface SprintSwitcherProps extends Pick<SummaryProps, 'onChoose'> {
   sprints: SprintView[];
-  chosen: SprintView;
+  chosenId: string;
 }
 
-export function SprintSwitcher({ sprints, chosen, onChoose }: SprintSwitcherProps): ReactElement {
+export function SprintSwitcher({ sprints, chosenId, onChoose }: SprintSwitcherProps): ReactElement {
   const { t } = useTranslation();
   return (
     <Row wrap gap="xs" role="radiogroup" aria-label={t('today.activeSprints')} style={styles.track}>
       {sprints.map((view) => (
-        <SprintSummaryRow key={view.sprint.id} view={view} isChosen={view === chosen} onChoose={onChoose} />
+        <SprintSummaryRow
+          key={view.sprint.id}
+          view={view}
+          isChosen={view.sprint.id === chosenId}
+          onChoose={onChoose}
+        />
       ))}
     </Row>
   );

@@ -22,13 +22,14 @@ function TodayColumns({ today, view }: { today: Today; view: SprintView | undefi
   const isWide = useIsWide();
   // The chart and the focus list paint first, at launch and after each tick.
   const rest = useDeferredValue<Today | null>(today, null);
+  const budgeted = useDeferredValue(view);
   const comingUp = rest && <ComingUp nextDemo={rest.nextDemo} />;
   return (
     <SideBySide>
       <Column gap="xxl">
         <Column>
           {view ? <BurndownCard view={view} /> : <NoSprint />}
-          {view?.budget && <BudgetCard view={view} />}
+          {budgeted?.budget && <BudgetCard view={budgeted} />}
         </Column>
         {isWide && comingUp}
       </Column>
@@ -48,6 +49,7 @@ export function TodayScreen(): ReactElement {
   const [chosenId, choose] = usePreference<string | null>('todaySprint', null);
   const sprints = read.data?.sprints ?? [];
   const view = sprints.find(({ sprint }) => sprint.id === chosenId) ?? sprints[0];
+  const summarised = useDeferredValue(sprints);
   const project = useProject(view?.sprint.projectId)?.name ?? team.name;
 
   return (
@@ -60,7 +62,9 @@ export function TodayScreen(): ReactElement {
       onRefresh={read.refetch}
     >
       <Column>
-        {view && sprints.length > 1 && <SprintSwitcher sprints={sprints} chosen={view} onChoose={choose} />}
+        {view && sprints.length > 1 && (
+          <SprintSwitcher sprints={summarised} chosenId={view.sprint.id} onChoose={choose} />
+        )}
         <Loaded read={read}>{(today) => <TodayColumns today={today} view={view} />}</Loaded>
       </Column>
     </Screen>

@@ -1,4 +1,4 @@
-import { useEffect, useId, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, useId, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -16,7 +16,9 @@ export function Snackbar({ inSheet }: { inSheet?: boolean }): ReactElement {
   const { t } = useTranslation();
   const id = useId();
   const insets = useSafeAreaInsets();
-  const snack = useSnackbar(({ snack: current, sheets }) => ((sheets.at(-1) ?? id) === id ? current : null));
+  const snack = useDeferredValue(
+    useSnackbar(({ snack: current, sheets }) => ((sheets.at(-1) ?? id) === id ? current : null)),
+  );
 
   useEffect(() => {
     if (!inSheet) return;
