@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { resolve } from 'node:path';
-import { restoreBackup, writeBackup } from '../db/backup';
+import { loadBackupInto, writeBackup } from '../db/backup';
 import { openDatabase, openExistingDatabase, sqliteFile } from '../db/database';
 import { systemClock } from '../services/clock';
 import type { Settings } from '../settings';
@@ -19,6 +19,6 @@ export async function backup(settings: Settings, file: string, force: boolean): 
 export async function restore(settings: Settings, file: string, force: boolean): Promise<void> {
   const { db } = await openDatabase(settings);
   const options = { overwrite: force, now: systemClock.now(), scratchFolder: tmpdir() };
-  const rowCount = await restoreBackup(db, file, options).finally(() => db.destroy());
+  const rowCount = await loadBackupInto(db, file, options).finally(() => db.destroy());
   console.log(`Restored ${rowCount} rows from ${file}`);
 }

@@ -71,7 +71,7 @@ export interface RestoreOptions {
 }
 
 /** Replaces everything in `target`, in one transaction. */
-export function restoreBackup(
+export function loadBackupInto(
   target: Kysely<Schema>,
   file: string,
   { overwrite, now, scratchFolder }: RestoreOptions,

@@ -13,7 +13,7 @@ const NETWORK_FAILED = /^E(CONN[A-Z]+|PIPE|TIMEDOUT|NOENT|NOTFOUND|HOSTUNREACH|N
 const CONNECTION_LOST = /^Connection terminated|is not queryable$|^timeout exceeded|^Query read timeout/;
 
 /** The database can't take this request now, and the same request may be sent again. */
-export class Outage extends ApiError {
+class Outage extends ApiError {
   constructor(code: string, message: string, cause: unknown) {
     super(503, code, message, undefined, RETRY_SECONDS);
     this.cause = cause;

@@ -15,7 +15,7 @@ function cookieName(headers: IncomingHttpHeaders): string {
   return `cockpit${/:(\d+)$/.exec(headers.host ?? '')?.[1] ?? ''}`;
 }
 
-export function checkOrigin(settings: Settings, headers: IncomingHttpHeaders): void {
+function checkOrigin(settings: Settings, headers: IncomingHttpHeaders): void {
   const { origin, host } = headers;
   if (origin && ![host, ownHost(settings, headers)].includes(URL.parse(origin)?.host ?? '?')) {
     throw forbidden('wrong_origin', 'This request came from another site');

@@ -2,7 +2,7 @@ import { ApiError, invalid, notFound, tooLarge } from '@cockpit/core/api/errors'
 import type { FastifyBaseLogger, FastifyReply, FastifyRequest } from 'fastify';
 
 /** What to tell the caller about anything thrown. Status 500 means that it was not expected. */
-export function toApiError(error: unknown): ApiError {
+function toApiError(error: unknown): ApiError {
   if (error instanceof ApiError) return error;
   const { statusCode = 500, code } = error as { statusCode?: number; code?: string };
   if (statusCode === 413) return tooLarge('This request is too large');

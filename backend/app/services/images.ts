@@ -1,6 +1,7 @@
 import { ApiError, invalid, tooLarge } from '@cockpit/core/api/errors';
 import { designLimits } from '@cockpit/core/rules/designs';
 import type { Picture } from '@cockpit/core/schemas/designs';
+import { takingTurns } from '@cockpit/core/takingTurns';
 import { heicToJpeg } from './heic';
 import { imageFormatOf, type ImageFormat } from './imageFormats';
 
@@ -33,17 +34,12 @@ async function redraw(bytes: Buffer, format: ImageFormat): Promise<Picture> {
   }
 }
 
-let turn: Promise<unknown> = Promise.resolve();
+// One at a time, since a large picture takes hundreds of megabytes to decode.
+const inTurn = takingTurns();
 
 /** An upload as every platform can show it: PNG or JPEG, upright and without metadata. */
 export async function toPicture(bytes: Buffer): Promise<Picture> {
   const format = imageFormatOf(bytes);
   if (!format) throw invalid('file', 'This file’s format isn’t supported. Choose a PNG, JPEG or HEIC image');
-  // One at a time, since a large picture takes hundreds of megabytes to decode.
-  const picture = turn.then(() => redraw(bytes, format));
-  turn = picture.then(
-    () => undefined,
-    () => undefined,
-  );
-  return picture;
+  return inTurn(() => redraw(bytes, format));
 }

@@ -1,10 +1,10 @@
+import { takingTurns } from '@cockpit/core/takingTurns';
 import { readFile } from 'node:fs/promises';
 import { created, updated } from '@cockpit/core/offline/rowChanges';
 import { DAY_MS } from '@cockpit/core/rules/dates';
 import { reorder } from '@cockpit/core/rules/focus';
 import { describe, expect, it, vi } from 'vitest';
 import type { Person } from '../../../backend/test/support/server';
-import { takingTurns } from '../../src/lib/takingTurns';
 import { answerWith, gate, lose, openDevice, type Device } from './support/device';
 import { addFocus, addSpend, addTask, changeTask, startDevice, THURSDAY } from './support/edits';
 

@@ -1,10 +1,10 @@
 import type { ReadKey } from '@cockpit/core/api/routes';
 import { projections } from '@cockpit/core/offline/projections';
+import { takingTurns } from '@cockpit/core/takingTurns';
 import { hashKey, type Query, type QueryClient } from '@tanstack/react-query';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { type Shelf } from '../deviceStorage';
 import { storageKeys } from '../storageKeys';
-import { takingTurns } from '../takingTurns';
 import { isHeldByToday } from './activeSprints';
 import { isGone, type ReadQueryKey } from './queryClient';
 

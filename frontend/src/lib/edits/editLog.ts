@@ -1,7 +1,7 @@
+import { takingTurns } from '@cockpit/core/takingTurns';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { type Shelf } from '../deviceStorage';
 import { storageKeys } from '../storageKeys';
-import { takingTurns } from '../takingTurns';
 import type { Edit } from './edit';
 
 export interface QueueState {

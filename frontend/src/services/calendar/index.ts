@@ -1,6 +1,6 @@
 import type { DescribedEvent } from '@cockpit/core/features/events/calendarFile';
 import type { SprintEvent } from '@cockpit/core/schemas/events';
-import { takingTurns } from '@/lib/takingTurns';
+import { takingTurns } from '@cockpit/core/takingTurns';
 import { entryFacts, findEntries, markedNotes } from './entries';
 import {
   askForAccess,
