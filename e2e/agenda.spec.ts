@@ -48,7 +48,7 @@ test('Today’s next demo opens the agenda, whose files follow a move', async ({
   expect(await download(demo.getByRole('button', { name: 'Download again' }))).toMatchObject([
     { uid: id, sequence: 1, start: '2027-03-05T16:00:00Z' },
   ]);
-  expect(await download(page.getByRole('button', { name: 'Add all of Sprint 1' }))).toHaveLength(2);
+  expect(await download(page.getByRole('button', { name: 'Add all Sprint 1 events' }))).toHaveLength(2);
 
   await lead.call('DELETE /events/:id', { id });
   await expect(page.getByText('Demo, then drinks was cancelled.')).toBeVisible();

@@ -205,7 +205,7 @@ describe('on Today', () => {
 
 it('the agenda adds a whole sprint, and then offers the choice of calendar', async () => {
   await renderApp('/agenda');
-  fireEvent.press(await screen.findByText(/^Add all of .*Sprint 14/));
+  fireEvent.press(await screen.findByText(/^Add all .*Sprint 14 events/));
   fireEvent.press(await screen.findByLabelText('Calendar: Work (Account)'));
   fireEvent.press(await screen.findByText('Family (Account)'));
   await waitFor(() =>

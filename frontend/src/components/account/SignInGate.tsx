@@ -6,10 +6,14 @@ import { useAccount } from '@/store/account';
 
 function SendToSignIn({ thenReturn }: { thenReturn: boolean }): ReactElement {
   const [opened] = useState(useUnstableGlobalHref());
+  const isThere = opened.startsWith(links.signIn);
+  const next = thenReturn && opened !== links.today ? opened : null;
   useEffect(() => {
-    if (!opened.startsWith(links.signIn)) useAccount.setState({ returnTo: thenReturn ? opened : null });
-  }, [opened, thenReturn]);
-  return <Redirect href={links.signIn} />;
+    if (!isThere) useAccount.setState({ returnTo: next });
+  }, [isThere, next]);
+  if (isThere) return <Redirect href={opened} />;
+  // The link rides in the address too, so that it outlives a reload of the sign-in page.
+  return <Redirect href={{ pathname: links.signIn, params: next ? { next } : {} }} />;
 }
 
 /** Shows its children to someone who is signed in. Anyone else signs in first, and then comes back here. */

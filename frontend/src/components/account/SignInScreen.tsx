@@ -1,5 +1,5 @@
-import { Redirect } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { Redirect, useLocalSearchParams } from 'expo-router';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, Column, Divider, ListRow, Notice } from '@/components/ui';
@@ -57,10 +57,19 @@ function SignInSteps({
   );
 }
 
+/** Takes up the link in the page's address, if it is a path of this app and not the address of another site. */
+function useLinkFromAddress(): void {
+  const { next } = useLocalSearchParams<{ next?: string }>();
+  useEffect(() => {
+    if (typeof next === 'string' && /^\/[a-z]/.test(next)) useAccount.setState({ returnTo: next });
+  }, [next]);
+}
+
 export function SignInScreen(): ReactElement {
   const { t } = useTranslation();
   const { workspace, returnTo, serverUrl, hasExpired } = useAccount();
   const [isChangingServer, setChangingServer] = useState(false);
+  useLinkFromAddress();
   if (workspace) return <Redirect href={returnTo ?? links.today} />;
   return (
     <WelcomeFrame icon="speedometer" title={t('common.appName')} subtitle={t('account.tagline')}>

@@ -2,7 +2,7 @@ import type { ChangeRequest, ChangeRequestState } from '@cockpit/core/schemas/ch
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chips, EmptyState, ListRow, PagedList, Screen } from '@/components/ui';
+import { EmptyState, ListRow, PagedList, Screen, Segments } from '@/components/ui';
 import { useChangeRequests, usePendingDecision } from '@/hooks/useChangeRequests';
 import { useMembers } from '@/hooks/useMembers';
 import { useProject } from '@/hooks/useProjects';
@@ -51,7 +51,7 @@ export function ChangeRequestsScreen(): ReactElement {
       parent={itemLink('project', projectId)}
       actions={[project && { icon: 'add', label: t('changeRequests.new'), onPress: startDraft }]}
     >
-      <Chips
+      <Segments
         label={t('changeRequests.filter')}
         options={states.map((value) => ({ value, label: t(`changeRequests.states.${value}`) }))}
         value={state}
@@ -70,7 +70,9 @@ export function ChangeRequestsScreen(): ReactElement {
           />
         }
       />
-      {isDrafting && <RequestEditorSheet projectId={projectId} onCreated={setState} onClose={() => setDrafting(false)} />}
+      {isDrafting && (
+        <RequestEditorSheet projectId={projectId} onCreated={setState} onClose={() => setDrafting(false)} />
+      )}
     </Screen>
   );
 }

@@ -74,7 +74,13 @@ export function DocEditor({ doc, draftKey, draft, save, ...screen }: DocEditorPr
   return (
     <Screen {...screen} footer={<SubmitButton form={form} submitLabel={t('common.save')} />}>
       {draft && <Notice icon="create" text={t('docs.draftRestored')} />}
-      <TextField form={form} name="title" label={t('docs.titleField')} />
+      <TextField
+        form={form}
+        name="title"
+        label={t('docs.titleField')}
+        onSubmitEditing={() => form.setFocus('body')}
+        blurOnSubmit={false}
+      />
       <ChipsField form={form} name="kind" label={t('docs.kind')} options={kinds} />
       {isDecision && (
         <>

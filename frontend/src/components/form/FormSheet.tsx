@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Button, Column, Notice, Sheet } from '@/components/ui';
 import type { SheetProps } from '@/components/ui/Sheet';
 import type { FormStatus } from '@/hooks/useEditForm';
+import { submitOnEnter } from './submitOnEnter';
 
 interface SubmitProps {
   form: FormStatus;
@@ -32,7 +33,9 @@ export function FormSheet({
 }: FormSheetProps): ReactElement {
   return (
     <Sheet {...sheet} hasUnsavedText={form.isDirty}>
-      {children}
+      <Column gap="lg" {...submitOnEnter(form)}>
+        {children}
+      </Column>
       <SubmitButton form={form} submitLabel={submitLabel} />
       {otherActions}
     </Sheet>

@@ -5,3 +5,4 @@ export { FormSheet, SubmitButton } from './FormSheet';
 export { OptionSheet, Select } from './Select';
 export { AmountField, NumberField, TextField } from './TextFields';
 export { useMemberOptions } from './useMemberOptions';
+export { submitOnEnter } from './submitOnEnter';

@@ -8,6 +8,7 @@ import {
   Badge,
   Button,
   Card,
+  CardGrid,
   Column,
   EmptyState,
   Gradient,
@@ -109,6 +110,7 @@ export function ProjectsScreen(): ReactElement {
   const create = (): void => setCreating(true);
   return (
     <Screen
+      wide
       title={t('common.tabs.projects')}
       subtitle={team.name}
       onRefresh={read.refetch}
@@ -127,11 +129,11 @@ export function ProjectsScreen(): ReactElement {
               action={isLead && { title: t('projects.empty.action'), onPress: create }}
             />
           ) : (
-            <Column>
+            <CardGrid>
               {items.map((project) => (
                 <ProjectCard key={project.id} project={project} />
               ))}
-            </Column>
+            </CardGrid>
           )
         }
       </Loaded>

@@ -40,7 +40,7 @@ export function GateStrip({ tally }: { tally: ReleaseTally }): ReactElement {
   const { t } = useTranslation();
   const open = openGates(tally);
   return (
-    <Row gap="xs">
+    <Row gap="xs" wrap>
       {releaseGates.map((gate) => {
         const isOpen = open.includes(gate);
         const name = t(`releases.gate.${gate}`);
@@ -68,10 +68,12 @@ export function GateStrip({ tally }: { tally: ReleaseTally }): ReactElement {
 
 const styles = StyleSheet.create({
   gate: {
-    flex: 1,
+    flexGrow: 1,
+    minWidth: '22%',
     alignItems: 'center',
     gap: 2,
     paddingVertical: space.sm,
+    paddingHorizontal: 2,
     borderRadius: radius.control,
     backgroundColor: colors.track,
   },

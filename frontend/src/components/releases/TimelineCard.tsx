@@ -12,10 +12,11 @@ import { GateStrip, ReleaseProgress } from './Readiness';
 import { slipText, stateLooks, timingBadge } from './releaseText';
 
 export function SlipBadge({ release }: { release: TimelineEntry }): ReactElement | null {
+  const { t } = useTranslation();
   const slip = slipText(release);
   return slip ? (
     <Badge
-      text={slip}
+      text={t('releases.timing.moved', { slip })}
       icon="calendar-outline"
       tone={release.targetDate > release.firstTargetDate ? 'warning' : 'success'}
     />

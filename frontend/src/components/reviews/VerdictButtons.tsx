@@ -9,15 +9,23 @@ interface Choice {
 }
 
 /** `subject` tells one pair from the next for screen readers. */
-export function VerdictButtons({ subject, no, yes }: { subject: string; no: Choice; yes: Choice }): ReactElement {
+export function VerdictButtons({
+  subject,
+  no,
+  yes,
+}: {
+  subject: string;
+  no: Choice;
+  yes: Choice;
+}): ReactElement {
   const { t } = useTranslation();
   const labelOf = ({ title }: Choice): string => t('common.labelWithValue', { label: title, value: subject });
   return (
-    <Row>
+    <Row wrap>
       <Button {...no} label={labelOf(no)} look="ghost" icon="close" style={styles.half} />
       <Button {...yes} label={labelOf(yes)} icon="checkmark" style={styles.half} />
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ half: { flex: 1 } });
+const styles = StyleSheet.create({ half: { flexGrow: 1, minWidth: '45%' } });

@@ -68,14 +68,12 @@ export function ItemScreen<Item extends { id: string; projectId: string; title: 
             </Column>
             {children(item)}
             {(deletion.isAllowed ?? isLead) && (
-              <Row>
-                <Button
-                  look="danger"
-                  icon="trash-outline"
-                  title={deletion.title}
-                  onPress={() => confirmAndDelete(item)}
-                />
-              </Row>
+              <Button
+                look="danger"
+                icon="trash"
+                title={deletion.title}
+                onPress={() => confirmAndDelete(item)}
+              />
             )}
           </>
         )}

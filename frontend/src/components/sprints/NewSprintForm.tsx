@@ -5,7 +5,7 @@ import { router } from 'expo-router';
 import { useRef, useState, type ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { SubmitButton } from '@/components/form';
+import { SubmitButton, submitOnEnter } from '@/components/form';
 import { ProjectFields } from '@/components/projects/ProjectFields';
 import { Card, Notice, Toggle } from '@/components/ui';
 import { useEditForm } from '@/hooks/useEditForm';
@@ -61,7 +61,7 @@ export function NewSprintForm({ project, planning }: NewSprintFormProps): ReactE
           <ProjectFields nameField="projectName" isNew onSubmit={form.submit} />
         </Card>
       )}
-      <Card>
+      <Card {...submitOnEnter(form)}>
         <SprintFields workingDays={team.workingDays} velocity={velocity} />
       </Card>
       {active ? (

@@ -4,6 +4,7 @@ import type { Velocity } from '@cockpit/core/schemas/planning';
 import type { SprintView } from '@cockpit/core/schemas/sprintView';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { FewAtATime } from '@/components/tasks/FewAtATime';
 import { PersonLoadRow, useEveryonesLoad } from '@/components/tasks/PersonLoadRow';
 import { TaskRow } from '@/components/tasks/TaskRow';
@@ -15,9 +16,16 @@ import { queueTaskChange } from '@/hooks/useTaskEdits';
 import { openItem } from '@/lib/links';
 import { explainProblem } from '@/lib/problems';
 import { showSnack } from '@/store/snackbar';
+import { space } from '@/theme';
 import { Figure } from './Figure';
 
-function CommitmentCard({ view: { sprint, tasks }, velocity }: { view: SprintView; velocity: Velocity[] }): ReactElement {
+function CommitmentCard({
+  view: { sprint, tasks },
+  velocity,
+}: {
+  view: SprintView;
+  velocity: Velocity[];
+}): ReactElement {
   const { t } = useTranslation();
   const { isLead, team } = useMe();
   const committed = sprint.committedPoints;
@@ -25,9 +33,13 @@ function CommitmentCard({ view: { sprint, tasks }, velocity }: { view: SprintVie
   const suggested = suggestedCommitment(velocity, { ...sprint, workingDays: team.workingDays });
   const fit = inTasks > committed ? 'over' : inTasks < committed ? 'room' : 'even';
   const verdict = t(`sprints.planning.${fit}`, { count: Math.abs(inTasks - committed) });
-  const offers = [...new Set([suggested, inTasks])].filter((points): points is number => Boolean(points) && points !== committed);
+  const offers = [...new Set([suggested, inTasks])].filter(
+    (points): points is number => Boolean(points) && points !== committed,
+  );
   const commitTo = (committedPoints: number): Promise<void> =>
-    changeSprint(sprint, { committedPoints }).catch((error: unknown) => showSnack({ message: explainProblem(error), isProblem: true }));
+    changeSprint(sprint, { committedPoints }).catch((error: unknown) =>
+      showSnack({ message: explainProblem(error), isProblem: true }),
+    );
   return (
     <Card tone="warm">
       <Row top>
@@ -35,12 +47,22 @@ function CommitmentCard({ view: { sprint, tasks }, velocity }: { view: SprintVie
         <Figure value={String(inTasks)} caption={t('sprints.planning.inTasks')} />
         <Figure value={String(suggested ?? '—')} caption={t('sprints.planning.suggested')} />
       </Row>
-      <Meter percent={(100 * inTasks) / committed} label={verdict} tone={fit === 'over' ? 'warning' : 'violet'} />
+      <Meter
+        percent={(100 * inTasks) / committed}
+        label={verdict}
+        tone={fit === 'over' ? 'warning' : 'violet'}
+      />
       <Text color={fit === 'over' ? 'warning' : 'body'}>{verdict}</Text>
       {isLead && offers.length > 0 && (
         <Row wrap>
           {offers.map((points) => (
-            <Button key={points} look="ghost" title={t('sprints.planning.commitTo', { count: points })} onPress={() => commitTo(points)} />
+            <Button
+              key={points}
+              look="ghost"
+              style={styles.offer}
+              title={t('sprints.planning.commitTo', { count: points })}
+              onPress={() => commitTo(points)}
+            />
           ))}
         </Row>
       )}
@@ -63,7 +85,9 @@ function VelocitySection({ velocity }: { velocity: Velocity[] }): ReactElement {
             <Meter percent={(100 * donePoints) / most} label={name} tone="pink" />
           </Column>
         ))}
-        <Text variant="meta">{t(velocity.length > 0 ? 'sprints.planning.velocityHint' : 'sprints.planning.noVelocity')}</Text>
+        <Text variant="meta">
+          {t(velocity.length > 0 ? 'sprints.planning.velocityHint' : 'sprints.planning.noVelocity')}
+        </Text>
       </Card>
     </Section>
   );
@@ -94,7 +118,12 @@ export function PlanningSection({ view }: { view: SprintView }): ReactElement {
         <Section title={t('sprints.planning.uncounted')} icon="git-pull-request">
           <Text variant="meta">{t('sprints.planning.uncountedHint')}</Text>
           {uncountedRequests.map(({ id, title, pointsDelta }) => (
-            <ListRow key={id} title={title} subtitle={(pointsDelta > 0 ? '+' : '') + t('common.points', { count: pointsDelta })} onPress={() => openItem('change_request', id)} />
+            <ListRow
+              key={id}
+              title={title}
+              subtitle={(pointsDelta > 0 ? '+' : '') + t('common.points', { count: pointsDelta })}
+              onPress={() => openItem('change_request', id)}
+            />
           ))}
         </Section>
       )}
@@ -105,7 +134,12 @@ export function PlanningSection({ view }: { view: SprintView }): ReactElement {
               <TaskRow
                 task={task}
                 action={
-                  <IconButton icon="add" look="ghost" label={t('sprints.planning.bringIn', { title: task.title })} onPress={() => queueTaskChange(task, { sprintId: sprint.id }, sprint.timeZone)} />
+                  <IconButton
+                    icon="add"
+                    look="ghost"
+                    label={t('sprints.planning.bringIn', { title: task.title })}
+                    onPress={() => queueTaskChange(task, { sprintId: sprint.id }, sprint.timeZone)}
+                  />
                 }
               />
             )}
@@ -116,3 +150,5 @@ export function PlanningSection({ view }: { view: SprintView }): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({ offer: { flexGrow: 1, paddingHorizontal: space.sm } });

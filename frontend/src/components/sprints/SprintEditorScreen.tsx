@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { SprintEventsSection } from '@/components/events/SprintEventsSection';
-import { SubmitButton } from '@/components/form';
+import { SubmitButton, submitOnEnter } from '@/components/form';
 import { SprintSpendSection } from '@/components/spend/SprintSpendSection';
 import { SprintTasksSection } from '@/components/tasks/SprintTasksSection';
 import { Card, Column, Screen, SideBySide } from '@/components/ui';
@@ -37,8 +37,12 @@ function PlanCard({ view: { sprint, spend } }: { view: SprintView }): ReactEleme
   useLeaveGuard(form.isDirty);
   return (
     <FormProvider {...form}>
-      <Card>
-        <SprintFields workingDays={(sprint.state === 'planned' ? team : sprint).workingDays} velocity={velocity} isCurrencyLocked={spend.length > 0} />
+      <Card {...submitOnEnter(form)}>
+        <SprintFields
+          workingDays={(sprint.state === 'planned' ? team : sprint).workingDays}
+          velocity={velocity}
+          isCurrencyLocked={spend.length > 0}
+        />
         <SubmitButton form={form} submitLabel={t('sprints.save')} />
       </Card>
     </FormProvider>

@@ -8,7 +8,13 @@ import { useMembers } from '@/hooks/useMembers';
 export function useEveryonesLoad(loads: readonly PersonLoad[]): PersonLoad[] {
   const members = [...useMembers().current].sort((a, b) => a.displayName.localeCompare(b.displayName));
   const own = members.map(
-    ({ userId }) => loads.find(({ assigneeId }) => assigneeId === userId) ?? { assigneeId: userId, taskCount: 0, points: 0, donePoints: 0 },
+    ({ userId }) =>
+      loads.find(({ assigneeId }) => assigneeId === userId) ?? {
+        assigneeId: userId,
+        taskCount: 0,
+        points: 0,
+        donePoints: 0,
+      },
   );
   return [...own, ...loads.filter((load) => !own.includes(load))];
 }
@@ -24,16 +30,26 @@ export function PersonLoadRow({ load, shareOf }: PersonLoadRowProps): ReactEleme
   const { assigneeId, taskCount, points, donePoints } = load;
   const name = useMembers().nameOf(assigneeId);
   const isShare = shareOf !== undefined;
-  const figure = isShare ? t('common.points', { count: points }) : t('sprints.pointsDone', { done: donePoints, total: points });
+  const figure = isShare
+    ? t('common.points', { count: points })
+    : t('sprints.pointsDone', { done: donePoints, total: points });
   return (
     <Row gap="md">
-      <Avatar name={assigneeId ? name : '–'} size={40} />
+      <Avatar name={assigneeId ? name : null} size={40} />
       <Column gap="xs" fill>
         <Text variant="row" numberOfLines={1}>
           {name}
         </Text>
-        <Text variant="meta">{taskCount > 0 ? `${t('tasks.count', { count: taskCount })} · ${figure}` : t('tasks.team.noTasks')}</Text>
-        {points > 0 && <Meter percent={100 * (isShare ? points / shareOf : donePoints / points)} label={`${name}: ${figure}`} tone={isShare ? 'violet' : 'success'} />}
+        <Text variant="meta">
+          {taskCount > 0 ? `${t('tasks.count', { count: taskCount })} · ${figure}` : t('tasks.team.noTasks')}
+        </Text>
+        {points > 0 && (
+          <Meter
+            percent={100 * (isShare ? points / shareOf : donePoints / points)}
+            label={`${name}: ${figure}`}
+            tone={isShare ? 'violet' : 'success'}
+          />
+        )}
       </Column>
     </Row>
   );

@@ -28,34 +28,67 @@ export function TaskControls({ task, sprint }: { task: Task; sprint: Sprint }): 
 
   return (
     <>
-      <Segments label={t('tasks.fields.status')} options={statusOptions()} value={task.status} onChange={setter('status')} />
+      <Segments
+        label={t('tasks.fields.status')}
+        options={statusOptions()}
+        value={task.status}
+        onChange={setter('status')}
+      />
       {task.blockedReason !== null && (
-        <Notice tone="warning" icon="hand-left" text={t('tasks.blocked.because', { reason: task.blockedReason })}>
-          <Button look="ghost" title={t('tasks.blocked.clear')} onPress={() => setter('blockedReason')(null)} />
+        <Notice
+          tone="danger"
+          icon="hand-left"
+          text={t('tasks.blocked.because', { reason: task.blockedReason })}
+        >
+          <Button
+            look="ghost"
+            title={t('tasks.blocked.clear')}
+            onPress={() => setter('blockedReason')(null)}
+          />
           <Button look="quiet" title={t('tasks.blocked.change')} onPress={() => setOpened('block')} />
         </Notice>
       )}
       <Row wrap>
         {!isDone && <AddToFocusButton refType="task" refId={task.id} text={task.title} />}
         {!isDone && task.blockedReason === null && (
-          <Button look="ghost" icon="hand-left" title={t('tasks.blocked.mark')} onPress={() => setOpened('block')} />
+          <Button
+            look="ghost"
+            icon="hand-left"
+            title={t('tasks.blocked.mark')}
+            onPress={() => setOpened('block')}
+          />
         )}
         <Button look="ghost" icon="create" title={t('tasks.edit')} onPress={() => setOpened('form')} />
       </Row>
       <Field label={t('tasks.fields.points')}>
-        <Chips label={t('tasks.fields.points')} options={estimates.map((value) => ({ value, label: String(value) }))} value={task.points} onChange={setter('points')} />
+        <Chips
+          label={t('tasks.fields.points')}
+          options={estimates.map((value) => ({ value, label: String(value) }))}
+          value={task.points}
+          onChange={setter('points')}
+        />
       </Field>
-      <Select label={t('tasks.fields.assignee')} options={assignees} value={task.assigneeId} onChange={setter('assigneeId')} />
+      <Select
+        label={t('tasks.fields.assignee')}
+        options={assignees}
+        value={task.assigneeId}
+        onChange={setter('assigneeId')}
+      />
       <Select
         label={t('tasks.fields.sprint')}
         hint={otherSprints.length === 0 ? t('tasks.noOtherSprint') : undefined}
         disabled={otherSprints.length === 0}
-        options={[sprint, ...otherSprints].map(({ id, name, state }) => ({ value: id, label: `${name} · ${t(`sprints.stage.${state}`)}` }))}
+        options={[sprint, ...otherSprints].map(({ id, name, state }) => ({
+          value: id,
+          label: `${name} · ${t(`sprints.stage.${state}`)}`,
+        }))}
         value={task.sprintId}
         onChange={setter('sprintId')}
       />
       {opened === 'form' && <TaskFormSheet sprint={sprint} task={task} onClose={() => setOpened(null)} />}
-      {opened === 'block' && <BlockSheet task={task} timeZone={sprint.timeZone} onClose={() => setOpened(null)} />}
+      {opened === 'block' && (
+        <BlockSheet task={task} timeZone={sprint.timeZone} onClose={() => setOpened(null)} />
+      )}
     </>
   );
 }

@@ -59,7 +59,7 @@ export const TaskRow = memo(function TaskRow({
       bare={bare}
       title={title}
       subtitle={facts.filter(Boolean).join(' · ') + (blockedReason ? `\n${blockedReason}` : '')}
-      leading={!bare && <Avatar name={assigneeId ? assignee : '–'} />}
+      leading={!bare && <Avatar name={assigneeId ? assignee : null} />}
       badges={[
         showsStatus && { text: t(`tasks.status.${status}`), ...statusLooks[status] },
         blockedReason !== null && { text: t('tasks.blocked.badge'), tone: 'danger', icon: 'hand-left' },

@@ -2,12 +2,12 @@ import { isLockedBy } from '@cockpit/core/rules/sprints';
 import { taskKey } from '@cockpit/core/rules/tasks';
 import type { Sprint } from '@cockpit/core/schemas/sprints';
 import type { Task } from '@cockpit/core/schemas/tasks';
-import { useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { HistoryList } from '@/components/history/HistoryList';
 import { ReleasePicker } from '@/components/releases/ReleasePicker';
-import { Button, Loaded, Notice, Sheet } from '@/components/ui';
+import { Button, Loaded, Notice, Screen, Sheet } from '@/components/ui';
 import { useMe } from '@/hooks/useMe';
 import { useMembers } from '@/hooks/useMembers';
 import { useProject } from '@/hooks/useProjects';
@@ -29,11 +29,24 @@ function TaskDetails({ task, sprint, isLocked, onDeleted }: TaskDetailsProps): R
   const { isLead } = useMe();
   return (
     <>
-      {isLocked ? <Notice icon="lock-closed" text={t('tasks.locked', { sprint: sprint.name })} /> : <TaskControls task={task} sprint={sprint} />}
-      <ReleasePicker projectId={task.projectId} value={task.releaseId} onChange={(releaseId) => queueTaskChange(task, { releaseId }, sprint.timeZone)} />
+      {isLocked ? (
+        <Notice icon="lock-closed" text={t('tasks.locked', { sprint: sprint.name })} />
+      ) : (
+        <TaskControls task={task} sprint={sprint} />
+      )}
+      <ReleasePicker
+        projectId={task.projectId}
+        value={task.releaseId}
+        onChange={(releaseId) => queueTaskChange(task, { releaseId }, sprint.timeZone)}
+      />
       <HistoryList refId={task.id} />
       {isLead && (
-        <Button look="danger" icon="trash" title={t('tasks.delete.action')} onPress={async () => (await deleteTask(task, sprint)) && onDeleted()} />
+        <Button
+          look="danger"
+          icon="trash"
+          title={t('tasks.delete.action')}
+          onPress={async () => (await deleteTask(task, sprint)) && onDeleted()}
+        />
       )}
     </>
   );
@@ -49,18 +62,39 @@ export function TaskSheet(): ReactElement {
   // A sprint that a task has just moved to may not be loaded, but the list of open ones has its row.
   const listed = useOpenSprints(task?.projectId).find(({ id }) => id === task?.sprintId);
   const sprint = sprintRead.data?.sprint ?? listed;
+  const [isFromLink] = useState(() => !router.canGoBack());
   const close = (): void => goBack(task && links.board(task.sprintId));
-  const facts = task ? [project && taskKey(project.key, task), t('common.points', { count: task.points }), nameOf(task.assigneeId)] : [];
+  const facts = task
+    ? [
+        project && taskKey(project.key, task),
+        t('common.points', { count: task.points }),
+        nameOf(task.assigneeId),
+      ]
+    : [];
 
   return (
-    <Sheet title={task?.title ?? t('tasks.one')} subtitle={facts.filter(Boolean).join(' · ')} onClose={close}>
-      <Loaded read={read}>
-        {(loaded) => (
-          <Loaded read={{ ...sprintRead, data: sprint }}>
-            {(own) => <TaskDetails task={loaded} sprint={own} isLocked={isLockedBy(sprintRead.data?.snapshot ?? null, loaded)} onDeleted={close} />}
-          </Loaded>
-        )}
-      </Loaded>
-    </Sheet>
+    <>
+      {isFromLink && <Screen title={project?.name ?? t('common.appName')} subtitle={sprint?.name} />}
+      <Sheet
+        title={task?.title ?? t('tasks.one')}
+        subtitle={facts.filter(Boolean).join(' · ')}
+        onClose={close}
+      >
+        <Loaded read={read}>
+          {(loaded) => (
+            <Loaded read={{ ...sprintRead, data: sprint }}>
+              {(own) => (
+                <TaskDetails
+                  task={loaded}
+                  sprint={own}
+                  isLocked={isLockedBy(sprintRead.data?.snapshot ?? null, loaded)}
+                  onDeleted={close}
+                />
+              )}
+            </Loaded>
+          )}
+        </Loaded>
+      </Sheet>
+    </>
   );
 }

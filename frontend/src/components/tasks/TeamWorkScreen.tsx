@@ -3,7 +3,7 @@ import type { Task } from '@cockpit/core/schemas/tasks';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Column, Divider, Loaded, Screen, Text } from '@/components/ui';
+import { Card, CardGrid, Column, Divider, Loaded, Screen, Text } from '@/components/ui';
 import { useProject } from '@/hooks/useProjects';
 import { useRead } from '@/hooks/useRead';
 import { links } from '@/lib/links';
@@ -29,7 +29,7 @@ function TaskGroup({ title, tasks }: { title: string; tasks: Task[] }): ReactEle
 function People({ work }: { work: TeamWork }): ReactElement {
   const { t } = useTranslation();
   return (
-    <Column>
+    <CardGrid>
       {useEveryonesLoad(work.loads).map((load) => {
         const isTheirs = ({ assigneeId }: Task): boolean => assigneeId === load.assigneeId;
         return (
@@ -40,7 +40,7 @@ function People({ work }: { work: TeamWork }): ReactElement {
           </Card>
         );
       })}
-    </Column>
+    </CardGrid>
   );
 }
 
@@ -50,7 +50,13 @@ export function TeamWorkScreen(): ReactElement {
   const project = useProject(projectId);
   const read = useRead('GET /team-work', { projectId });
   return (
-    <Screen title={t('tasks.team.title')} subtitle={project?.name ?? t('tasks.team.everyProject')} parent={links.projects} onRefresh={read.refetch}>
+    <Screen
+      wide
+      title={t('tasks.team.title')}
+      subtitle={project?.name ?? t('tasks.team.everyProject')}
+      parent={links.projects}
+      onRefresh={read.refetch}
+    >
       <Loaded read={read}>{(work) => <People work={work} />}</Loaded>
     </Screen>
   );

@@ -1,14 +1,14 @@
 import { profileRequest, type User } from '@cockpit/core/schemas/accounts';
-import { joinTeamRequest, newTeamRequest, type Me } from '@cockpit/core/schemas/teams';
+import { joinTeamRequest, newTeamRequest } from '@cockpit/core/schemas/teams';
 import { Redirect, useLocalSearchParams } from 'expo-router';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 import { codeStyles } from '@/components/account/SecretFields';
 import { SignInGate } from '@/components/account/SignInGate';
 import { SignOutButton } from '@/components/account/SignOutButton';
 import { WelcomeFrame } from '@/components/account/WelcomeFrame';
-import { SubmitButton, TextField } from '@/components/form';
+import { SubmitButton, submitOnEnter, TextField } from '@/components/form';
 import { DeleteAccountButton } from '@/components/settings/DeleteAccountButton';
 import { Column, Divider, Loaded, Segments, Text } from '@/components/ui';
 import { useEditForm } from '@/hooks/useEditForm';
@@ -18,7 +18,6 @@ import { useWorkspace } from '@/hooks/useWorkspace';
 import { links } from '@/lib/links';
 import { deviceTimeZone } from '@/lib/locale';
 import { useAccount } from '@/store/account';
-import { offerInvite } from './invite';
 
 const schemas = {
   create: profileRequest.extend({ name: newTeamRequest.shape.name, inviteCode: z.string() }),
@@ -42,7 +41,7 @@ function TeamForm({ user }: { user: User }): ReactElement {
   });
 
   return (
-    <Column gap="lg">
+    <Column gap="lg" {...submitOnEnter(form)}>
       <Segments<Mode>
         label={t('team.setup.choice')}
         options={[
@@ -84,16 +83,16 @@ function TeamForm({ user }: { user: User }): ReactElement {
   );
 }
 
-function Onward({ team }: Pick<Me, 'team'>): ReactElement {
+function Onward(): ReactElement {
   const [returnTo] = useState(useAccount.getState().returnTo);
-  useEffect(() => void (team && offerInvite(team)), [team]);
+
   return <Redirect href={returnTo && !returnTo.startsWith(links.teamSetup) ? returnTo : links.today} />;
 }
 
 function TeamSetup(): ReactElement {
   const { t } = useTranslation();
   const read = useMeRead();
-  if (read.data?.team) return <Onward team={read.data.team} />;
+  if (read.data?.team) return <Onward />;
   return (
     <WelcomeFrame icon="people" title={t('team.setup.title')} subtitle={t('team.setup.subtitle')}>
       <Loaded read={read}>{({ user }) => <TeamForm user={user} />}</Loaded>

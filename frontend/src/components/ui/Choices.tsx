@@ -19,7 +19,7 @@ export interface ChoiceProps<Value> {
   onChange(value: Value): void;
 }
 
-/** Switches between two to four views. */
+/** Switches between two to four views. With large text they take a second row. */
 export function Segments<Value>({ label, options, value, onChange }: ChoiceProps<Value>): ReactElement {
   return (
     <View role="tablist" aria-label={label} style={styles.track}>
@@ -87,11 +87,12 @@ const item = { flexDirection: 'row', alignItems: 'center', gap: 6 } as const;
 const styles = StyleSheet.create({
   track: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     padding: space.xs,
     borderRadius: radius.card,
     backgroundColor: colors.track,
   },
-  segment: { ...item, flexGrow: 1, flexShrink: 1, paddingHorizontal: space.sm, borderRadius: radius.control },
+  segment: { ...item, flexGrow: 1, flexShrink: 1, paddingHorizontal: space.xs, borderRadius: radius.control },
   chosen: { backgroundColor: colors.selected },
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   chip: {

@@ -34,6 +34,21 @@ export function SideBySide({ children, gap = 'xxl' }: Pick<GroupProps, 'children
   );
 }
 
+/** Cards in one column on a phone, and dealt into two on a wide screen. */
+export function CardGrid({ children }: Pick<GroupProps, 'children'>): ReactElement {
+  const cards = Children.toArray(children);
+  if (!useIsWide()) return <Column>{cards}</Column>;
+  return (
+    <Row top gap="md">
+      {[0, 1].map((side) => (
+        <Column key={side} fill>
+          {cards.filter((_, index) => index % 2 === side)}
+        </Column>
+      ))}
+    </Row>
+  );
+}
+
 export function Divider(): ReactElement {
   return <View style={styles.divider} />;
 }

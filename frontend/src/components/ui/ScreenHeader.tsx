@@ -9,6 +9,9 @@ import { Gradient } from './Gradient';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
 
+/** A title is large already, and any larger would break inside a word beside the buttons. */
+const TITLE_GROWTH = 1.2;
+
 export interface ScreenHeaderProps {
   title: string;
   subtitle?: string;
@@ -39,7 +42,12 @@ export function ScreenHeader({
           />
         )}
         <Column gap="none" fill>
-          <Text variant={parent ? 'heading' : 'display'} level={1} numberOfLines={2}>
+          <Text
+            variant={parent ? 'heading' : 'display'}
+            level={1}
+            numberOfLines={2}
+            maxFontSizeMultiplier={TITLE_GROWTH}
+          >
             {title}
           </Text>
           {subtitle ? (

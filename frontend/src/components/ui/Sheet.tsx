@@ -1,8 +1,9 @@
 import { NavigationContext } from '@react-navigation/native';
-import { use, useCallback, useSyncExternalStore, type ReactElement, type ReactNode } from 'react';
+import { use, useCallback, useId, useSyncExternalStore, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, StyleSheet, View } from 'react-native';
+import { Modal, Platform, StyleSheet, View } from 'react-native';
 import { confirmDiscard } from '@/lib/confirmations';
+import { useSnackbar } from '@/store/snackbar';
 import { colors } from '@/theme';
 import { IconButton } from './Button';
 import { Column, Row } from './Layout';
@@ -41,6 +42,8 @@ export function Sheet({
   children,
 }: SheetProps): ReactElement {
   const { t } = useTranslation();
+  const id = useId();
+  const isCovered = useSnackbar(({ sheets }) => sheets.slice(0, -1).includes(id));
   const close = async (): Promise<void> => {
     if (!hasUnsavedText || (await confirmDiscard())) onClose();
   };
@@ -66,12 +69,13 @@ export function Sheet({
       navigationBarTranslucent
       visible={useIsScreenInFront()}
       aria-label={title}
+      aria-hidden={Platform.OS === 'web' && isCovered}
       onRequestClose={close}
     >
       <SheetFrame heading={heading} backdrop={backdrop} canSwipeAway={!hasUnsavedText} onClose={onClose}>
         {children}
       </SheetFrame>
-      <Snackbar inSheet />
+      <Snackbar sheetId={id} />
     </Modal>
   );
 }

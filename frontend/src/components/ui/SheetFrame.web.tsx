@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsWide } from '@/hooks/useIsWide';
@@ -10,6 +10,9 @@ import type { SheetFrameProps } from './SheetFrame';
 export function SheetFrame({ heading, children, backdrop }: SheetFrameProps): ReactElement {
   const isWide = useIsWide();
   const { bottom } = useSafeAreaInsets();
+  // The modal notes where to return the focus too late for a sheet whose first field takes it.
+  const [opener] = useState(document.activeElement as HTMLElement | null);
+  useEffect(() => () => opener?.focus({ preventScroll: true }), [opener]);
   return (
     <View style={[styles.stage, isWide && styles.centred]}>
       {backdrop}
@@ -38,5 +41,5 @@ const styles = StyleSheet.create({
   },
   dialog: { borderRadius: radius.header, borderWidth: 1 },
   heading: { paddingHorizontal: space.lg, paddingTop: space.md, paddingBottom: space.xs },
-  content: { paddingHorizontal: space.lg, paddingTop: space.xs, gap: space.lg },
+  content: { paddingHorizontal: space.lg, paddingTop: space.sm, gap: space.lg },
 });

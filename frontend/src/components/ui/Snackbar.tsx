@@ -1,4 +1,4 @@
-import { useDeferredValue, useEffect, useId, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -12,31 +12,33 @@ const SHOWN_MS = { plain: 3_000, withAction: 8_000 };
 const ABOVE_TAB_BAR = 76;
 
 /** One is at the app's root and one in each sheet. The one mounted last shows the message. */
-export function Snackbar({ inSheet }: { inSheet?: boolean }): ReactElement {
+export function Snackbar({ sheetId }: { sheetId?: string }): ReactElement {
   const { t } = useTranslation();
-  const id = useId();
   const insets = useSafeAreaInsets();
   const snack = useDeferredValue(
-    useSnackbar(({ snack: current, sheets }) => ((sheets.at(-1) ?? id) === id ? current : null)),
+    useSnackbar(({ snack: current, sheets }) => (sheets.at(-1) === sheetId ? current : null)),
   );
+  // The root keeps the time, or every sheet that opens or closes would start it again.
+  const timed = useSnackbar(({ snack: current }) => (sheetId ? null : current));
 
   useEffect(() => {
-    if (!inSheet) return;
-    useSnackbar.setState(({ sheets }) => ({ sheets: [...sheets, id] }));
-    return () => useSnackbar.setState(({ sheets }) => ({ sheets: sheets.filter((other) => other !== id) }));
-  }, [id, inSheet]);
+    if (!sheetId) return;
+    useSnackbar.setState(({ sheets }) => ({ sheets: [...sheets, sheetId] }));
+    return () =>
+      useSnackbar.setState(({ sheets }) => ({ sheets: sheets.filter((other) => other !== sheetId) }));
+  }, [sheetId]);
 
   useEffect(() => {
-    if (!snack) return;
-    AccessibilityInfo.announceForAccessibility(snack.message);
+    if (!timed) return;
+    AccessibilityInfo.announceForAccessibility(timed.message);
     const timer = setTimeout(
       () => showSnack(null),
-      SHOWN_MS[snack.action || snack.isProblem ? 'withAction' : 'plain'],
+      SHOWN_MS[timed.action || timed.isProblem ? 'withAction' : 'plain'],
     );
     return () => clearTimeout(timer);
-  }, [snack]);
+  }, [timed]);
 
-  const place = inSheet ? { top: insets.top + space.md } : { bottom: insets.bottom + ABOVE_TAB_BAR };
+  const place = sheetId ? { top: insets.top + space.md } : { bottom: insets.bottom + ABOVE_TAB_BAR };
   return (
     <View role="status" style={[styles.host, place]}>
       {snack && (

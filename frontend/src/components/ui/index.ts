@@ -9,7 +9,7 @@ export { EmptyState } from './EmptyState';
 export { Gradient } from './Gradient';
 export { Icon, type IconName } from './Icon';
 export { Input } from './Input';
-export { Column, Divider, Row, SideBySide } from './Layout';
+export { CardGrid, Column, Divider, Row, SideBySide } from './Layout';
 export { List, PagedList, ShowMore } from './List';
 export { ListRow } from './ListRow';
 export { Loaded, Spinner } from './Loaded';
