@@ -68,6 +68,7 @@ test('every item’s link outlives a reload of the sign-in page, the sign-in and
   server,
   open,
 }) => {
+  test.slow();
   const maya = await (await withSampleTeam(server))('maya');
   async function signInAt(path: string) {
     const page = await open(null, path);

@@ -10,7 +10,9 @@ const stored = (page: Page) => page.evaluate(() => JSON.stringify(localStorage))
 
 test('a Lead promotes and removes a member, whose device drops the team', async ({ server, open }) => {
   const { lead, member, team } = await formTeam(server);
-  await member.call('PATCH /me', { displayName: 'Milo Wolfeschlegelsteinhausenbergerdorff-Featherstonehaugh III' });
+  await member.call('PATCH /me', {
+    displayName: 'Milo Wolfeschlegelsteinhausenbergerdorff-Featherstonehaugh III',
+  });
   const [lena, milo] = [await open(lead, '/settings'), await open(member, '/settings')];
   await expect(lena.getByText(team.inviteCode!)).toBeVisible();
   await expect(milo.getByText('To invite someone, ask a Lead for the code.')).toBeVisible();
@@ -43,7 +45,10 @@ test('a Lead sets the team’s zone and working days, and a new password', async
   await press(page, 'Save');
   await expect(page.getByRole('dialog')).toHaveCount(0);
   await expect(page.getByText('America/New York · Mon, Tue, Wed, Thu', { exact: true })).toBeVisible();
-  expect((await lead.call('GET /me')).team).toMatchObject({ timeZone: 'America/New_York', workingDays: [1, 2, 3, 4] });
+  expect((await lead.call('GET /me')).team).toMatchObject({
+    timeZone: 'America/New_York',
+    workingDays: [1, 2, 3, 4],
+  });
 
   await press(page, 'Change password');
   await page.getByLabel('Current password').fill('not the password');
@@ -57,17 +62,23 @@ test('a Lead sets the team’s zone and working days, and a new password', async
   await server.signIn(lead.email, 'a brand new password');
 });
 
-test('signing out offline asks about unsent edits, wipes the device and revokes on reconnect', async ({ server, open }) => {
+test('signing out offline asks about unsent edits, wipes the device and revokes on reconnect', async ({
+  server,
+  open,
+}) => {
   const { member } = await formTeam(server);
   const page = await open(member, '/settings');
   await expect(page.getByText('Milo (you)')).toBeVisible();
   // The service worker is off in these tests, so only the API is cut, and the app's own files still load.
   await page.route('**/api/**', (route) => route.abort());
-  await page.getByRole('button', { name: /milo@example.com/ }).first().click();
+  await page
+    .getByRole('button', { name: /milo@example.com/ })
+    .first()
+    .click();
   await page.getByLabel('Your name').fill('Milo Reyes');
   await press(page, 'Save');
   await press(page, 'Sign out');
-  await expect(page.getByText('1 edit hasn’t reached the server')).toBeVisible();
+  await expect(page.getByText('1 edit or draft hasn’t reached the server')).toBeVisible();
   await press(page, 'Discard and sign out');
   await expect(page.getByRole('button', { name: 'Try the demo' })).toBeVisible();
   await expect.poll(() => stored(page)).not.toMatch(/Harbour|Milo/);

@@ -1,7 +1,9 @@
 import { openBugStatuses } from '@cockpit/core/rules/bugs';
+import { buildLabel } from '@cockpit/core/rules/builds';
 import { isBlockingBug, isBuildReady, type ReleaseGate } from '@cockpit/core/rules/releaseReadiness';
 import type { ItemType } from '@cockpit/core/schemas/fields';
 import type { ReleasePath } from '@cockpit/core/schemas/releases';
+import { pointsBadge } from '@/components/changeRequests/badges';
 import type { IconName } from '@/components/ui';
 import { t } from '@/lib/i18n';
 
@@ -43,10 +45,7 @@ const builders: Record<PathStep, (path: ReleasePath) => PathItem[]> = {
       type: 'change_request',
       id,
       title,
-      detail: joined(
-        t(`releases.path.change.${state}`),
-        `${pointsDelta < 0 ? '−' : '+'}${t('common.points', { count: Math.abs(pointsDelta) })}`,
-      ),
+      detail: joined(t(`releases.path.change.${state}`), pointsBadge(pointsDelta).text),
       standing: state === 'proposed' ? 'holding' : state === 'approved' ? 'done' : 'aside',
     })),
   work: ({ tasks }) =>
@@ -66,7 +65,7 @@ const builders: Record<PathStep, (path: ReleasePath) => PathItem[]> = {
     builds.map((build) => ({
       type: 'build',
       id: build.id,
-      title: `${t(`releases.path.platform.${build.platform}`)} ${build.version} (${build.buildNumber})`,
+      title: buildLabel(build),
       detail: joined(
         t(`releases.path.build.${build.status}`),
         t(`releases.path.build.${build.signed ? 'signed' : 'unsigned'}`),

@@ -21,6 +21,7 @@ import {
 import { useMembers } from '@/hooks/useMembers';
 import { useProject } from '@/hooks/useProjects';
 import { useOpenSprints } from '@/hooks/useSprints';
+import { formatPercent } from '@/lib/format';
 import { openItem } from '@/lib/links';
 import { shareText } from '@/services/sharing';
 import { DeleteSprintButton } from './DeleteSprintButton';
@@ -92,10 +93,7 @@ export function ClosedSprint({
               value={String(burndown.total - burndown.remaining)}
               caption={t('sprints.close.doneOf', { count: burndown.total })}
             />
-            <Figure
-              value={burndown.progressPct === null ? '—' : `${burndown.progressPct}%`}
-              caption={t('sprints.figures.done')}
-            />
+            <Figure value={formatPercent(burndown.progressPct)} caption={t('sprints.figures.done')} />
             <Figure
               value={String(snapshot.unfinished.length)}
               caption={t(wasCarried ? 'sprints.figures.carried' : 'sprints.figures.unfinished', {

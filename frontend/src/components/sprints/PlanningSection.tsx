@@ -5,6 +5,7 @@ import type { SprintView } from '@cockpit/core/schemas/sprintView';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { pointsBadge } from '@/components/changeRequests/badges';
 import { FewAtATime } from '@/components/tasks/FewAtATime';
 import { PersonLoadRow, useEveryonesLoad } from '@/components/tasks/PersonLoadRow';
 import { TaskRow } from '@/components/tasks/TaskRow';
@@ -121,7 +122,7 @@ export function PlanningSection({ view }: { view: SprintView }): ReactElement {
             <ListRow
               key={id}
               title={title}
-              subtitle={(pointsDelta > 0 ? '+' : '') + t('common.points', { count: pointsDelta })}
+              subtitle={pointsBadge(pointsDelta).text}
               onPress={() => openItem('change_request', id)}
             />
           ))}

@@ -7,7 +7,7 @@ import { StyleSheet } from 'react-native';
 import { Badge, Button, Card, Column, Meter, Row, Text } from '@/components/ui';
 import { useMe } from '@/hooks/useMe';
 import { useSprintStage } from '@/hooks/useSprintEdits';
-import { formatDayRange, formatNumber } from '@/lib/format';
+import { formatDayRange, formatNumber, formatPercent } from '@/lib/format';
 import { links, openItem } from '@/lib/links';
 import { space } from '@/theme';
 import { Figure } from './Figure';
@@ -39,7 +39,7 @@ export function SprintHeaderCard({ view }: { view: SprintView }): ReactElement {
             count: Math.abs(remaining),
           })}
         />
-        <Figure value={progressPct === null ? '—' : `${progressPct}%`} caption={t('sprints.figures.done')} />
+        <Figure value={formatPercent(progressPct)} caption={t('sprints.figures.done')} />
         <Figure
           value={String(workingDaysLeft)}
           caption={t('sprints.figures.daysLeft', { count: workingDaysLeft })}

@@ -28,8 +28,8 @@ export function InviteCard({ team, code }: { team: Team; code: string }): ReactE
   return (
     <Card tone="warm">
       <Column>
-        <Row spread>
-          <Column gap="none" fill>
+        <Row spread wrap>
+          <Column gap="none">
             <Text variant="meta">{t('team.invite.code')}</Text>
             <Text variant="display" selectable style={styles.code}>
               {code}

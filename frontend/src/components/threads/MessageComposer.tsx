@@ -17,7 +17,13 @@ export function MessageComposer({ projectId, onSend }: { projectId: string; onSe
     const posted = postMessage(projectId, body, link);
     setLink(null);
     onSend();
-    await posted;
+    try {
+      await posted;
+    } catch (error) {
+      // The composer gives the text back, and its link goes with it.
+      setLink((current) => current ?? link);
+      throw error;
+    }
   }
 
   return (

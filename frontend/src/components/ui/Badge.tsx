@@ -18,7 +18,7 @@ export function Badge({ text, tone = 'violet', icon }: BadgeProps): ReactElement
       style={[styles.badge, { backgroundColor: tints[tone].fill, borderColor: tints[tone].border }]}
     >
       {icon && <Icon name={icon} size={13} color={tone} />}
-      <Text variant="tag" color={tone} numberOfLines={1}>
+      <Text variant="tag" color={tone} numberOfLines={2}>
         {text}
       </Text>
     </Row>
