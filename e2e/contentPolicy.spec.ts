@@ -4,7 +4,7 @@ test('the app breaks none of its content policy, and contacts no other host', as
   const maya = await (await withSampleTeam(server))('maya');
   const [project] = (await maya.call('GET /projects')).items;
   const [design] = (await maya.call('GET /designs', { projectId: project!.id })).items;
-  const page = await open(maya, '/api/health', { serviceWorkers: 'allow' });
+  const page = await open(maya, '/', { serviceWorkers: 'allow' });
 
   const violations: string[] = [];
   const hosts = new Set<string>();

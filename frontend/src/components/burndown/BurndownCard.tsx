@@ -36,7 +36,7 @@ export const BurndownCard = memo(function BurndownCard({ view }: { view: SprintV
           tone={remaining <= 0 ? 'success' : 'violet'}
         />
         <Column fill gap="none">
-          <Text variant="title" level={2}>
+          <Text variant="title" level={2} maxFontSizeMultiplier={1.2}>
             {t('burndown.title')}
           </Text>
           <Text>

@@ -71,7 +71,6 @@ const styles = StyleSheet.create({
   tiles: { alignItems: 'stretch' },
   tile: {
     alignItems: 'center',
-    justifyContent: 'center',
     paddingVertical: space.sm,
     paddingHorizontal: 2,
     borderRadius: radius.control,
