@@ -1,1 +1,3 @@
-export { MissingPage as default } from '@/components/shell/DeadEnds';
+import { laterScreen } from '@/components/shell/later';
+
+export default laterScreen('MissingPage');

@@ -26,6 +26,7 @@ export { TestRunScreen } from '@/components/qa/TestRunScreen';
 export { ReleaseScreen } from '@/components/releases/ReleaseScreen';
 export { TimelineScreen } from '@/components/releases/TimelineScreen';
 export { SettingsPage } from '@/components/settings/SettingsPage';
+export { MissingPage } from '@/components/shell/DeadEnds';
 export { LedgerScreen } from '@/components/spend/LedgerScreen';
 export { SpendSheet } from '@/components/spend/SpendSheet';
 export { NewSprintScreen } from '@/components/sprints/NewSprintScreen';
