@@ -5,10 +5,16 @@ import { checkScreen } from './support/checkScreen';
 import { PHONE } from './support/fixtures';
 
 const press = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).click();
-const fill = (page: Page, name: string, text: string) => page.getByRole('textbox', { name, exact: true }).fill(text);
+const fill = (page: Page, name: string, text: string) =>
+  page.getByRole('textbox', { name, exact: true }).fill(text);
 
 async function signUp(browser: Browser, address: string, email: string) {
-  const context = await browser.newContext({ viewport: PHONE, locale: 'en-GB', timezoneId: 'UTC', serviceWorkers: 'block' });
+  const context = await browser.newContext({
+    viewport: PHONE,
+    locale: 'en-GB',
+    timezoneId: 'UTC',
+    serviceWorkers: 'block',
+  });
   const page = await context.newPage();
   await page.goto(address);
   await fill(page, 'E-mail', email);
@@ -21,7 +27,9 @@ async function expectFigures(page: Page, ...names: string[]) {
   for (const name of names) await expect(page.getByRole('group', { name, exact: true })).toBeInViewport();
 }
 
-test('two people take the built server from nothing to a moving chart, which outlives a restart', async ({ browser }) => {
+test('two people take the built server from nothing to a moving chart, which outlives a restart', async ({
+  browser,
+}) => {
   const folder = makeFolder();
   let server = await launchServer({ DATA_DIR: folder.path });
   try {
@@ -61,7 +69,11 @@ test('two people take the built server from nothing to a moving chart, which out
     await expect(milo.getByText('Offline', { exact: true })).toBeVisible();
     server = await launchServer({ DATA_DIR: folder.path, PORT: new URL(server.address).port });
     await expect(milo.getByText('Offline', { exact: true })).toHaveCount(0);
-    await expectFigures(await signUp(browser, server.address, 'LENA@example.com'), '15 points left', '81% of budget');
+    await expectFigures(
+      await signUp(browser, server.address, 'LENA@example.com'),
+      '15 points left',
+      '81% of budget',
+    );
   } finally {
     await Promise.all(browser.contexts().map((context) => context.close()));
     await server.stop();

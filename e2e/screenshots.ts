@@ -39,7 +39,9 @@ for (const [name, path, landmark] of pictures) {
   if (name === 'board') await page.getByRole('tab', { name: 'Doing' }).click();
   await page.evaluate('document.fonts.ready.then(() => null)');
   await page.waitForTimeout(2_000);
-  await sharp(await page.screenshot()).webp({ quality: 88 }).toFile(`${folder}${name}.webp`);
+  await sharp(await page.screenshot())
+    .webp({ quality: 88 })
+    .toFile(`${folder}${name}.webp`);
 }
 await browser.close();
 await server.close();

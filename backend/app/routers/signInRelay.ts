@@ -18,7 +18,12 @@ const startQuery = z.object({
 });
 
 const callbackFields = z
-  .object({ state: z.string(), code: z.string().optional(), error: z.string().optional(), user: z.string().optional() })
+  .object({
+    state: z.string(),
+    code: z.string().optional(),
+    error: z.string().optional(),
+    user: z.string().optional(),
+  })
   .catch({ state: '' });
 
 /** Only the name is taken from Apple's `user` field: it is unsigned, so its address proves nothing. */
@@ -32,14 +37,19 @@ function appleName(user = ''): string | undefined {
 }
 
 function sendBack(reply: FastifyReply, returnUrl: string, answer: Record<string, string>): FastifyReply {
-  return reply.header('cache-control', 'no-store').redirect(`${returnUrl}?${new URLSearchParams(answer)}`, 303);
+  return reply
+    .header('cache-control', 'no-store')
+    .redirect(`${returnUrl}?${new URLSearchParams(answer)}`, 303);
 }
 
 /**
  * To the app this is an OAuth server with PKCE, and to the provider a confidential web client. Apple answers
  * with a cross-site form post, which no app can receive and which carries no cookie of ours.
  */
-export async function signInRelayRouter(app: FastifyInstance, { ports, settings }: RouterOptions): Promise<void> {
+export async function signInRelayRouter(
+  app: FastifyInstance,
+  { ports, settings }: RouterOptions,
+): Promise<void> {
   await app.register(formBody);
 
   const originOf = (request: FastifyRequest): string =>
@@ -80,7 +90,10 @@ export async function signInRelayRouter(app: FastifyInstance, { ports, settings 
         const context = contextOf(request);
         const start = await resumeRelay(context, provider, state);
         if (!start) {
-          return reply.code(422).type('text/plain').send('This sign-in has expired. Go back to the app and try again.');
+          return reply
+            .code(422)
+            .type('text/plain')
+            .send('This sign-in has expired. Go back to the app and try again.');
         }
         const ticket =
           code && (await ticketFor(context, start, code, appleName(user)).catch(logFailure(request)));

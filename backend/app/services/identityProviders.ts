@@ -11,7 +11,11 @@ function clientIdsIn(setting: string | undefined): OpenIdClient['clientIds'] | n
   return first ? [first, ...others] : null;
 }
 
-function googleClient({ GOOGLE_CLIENT_ID, GOOGLE_CLIENT_SECRET, GOOGLE_ISSUER }: Settings): OpenIdClient | null {
+function googleClient({
+  GOOGLE_CLIENT_ID,
+  GOOGLE_CLIENT_SECRET,
+  GOOGLE_ISSUER,
+}: Settings): OpenIdClient | null {
   const clientIds = clientIdsIn(GOOGLE_CLIENT_ID);
   const issuer = GOOGLE_ISSUER ?? 'https://accounts.google.com';
   return (

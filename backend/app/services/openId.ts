@@ -59,7 +59,8 @@ function createRelay(
     async exchange(code, callbackUrl) {
       const fields = { grant_type: 'authorization_code', code, redirect_uri: callbackUrl };
       const response = await post((await discovered()).token_endpoint, fields);
-      if (!response.ok) throw new Error(`The token endpoint answered ${response.status}: ${await response.text()}`);
+      if (!response.ok)
+        throw new Error(`The token endpoint answered ${response.status}: ${await response.text()}`);
       const tokens = tokensSchema.parse(await response.json());
       return { idToken: tokens.id_token, refreshToken: tokens.refresh_token ?? null };
     },
@@ -73,7 +74,8 @@ function createRelay(
 export function createOpenIdProvider(client: OpenIdClient, clock: Clock): IdentityProvider {
   const failed = unreachable(`The server couldn’t reach ${client.label}. Try again.`);
   let discovery: Discovery | undefined;
-  const discovered = async (): Promise<Discovery> => (discovery ??= await discover(client.issuer).catch(failed));
+  const discovered = async (): Promise<Discovery> =>
+    (discovery ??= await discover(client.issuer).catch(failed));
 
   return {
     relay: client.clientSecret && createRelay(client, client.clientSecret, discovered),

@@ -5,7 +5,8 @@ import { startSprintingTeam } from '../support/api';
 describe('tasks', () => {
   it('are numbered through the project, and a deleted number is never used again', async () => {
     const { lead, member, sprint } = await startSprintingTeam();
-    const add = () => member.call('POST /tasks', { sprintId: sprint.id, title: 'Task', points: 5, status: 'done' });
+    const add = () =>
+      member.call('POST /tasks', { sprintId: sprint.id, title: 'Task', points: 5, status: 'done' });
     const first = await add();
     expect((await member.attempt('DELETE /tasks/:id', { id: first.id })).status).toBe(403);
     await lead.call('DELETE /tasks/:id', { id: first.id });
@@ -28,14 +29,21 @@ describe('tasks', () => {
 describe('the team view', () => {
   it('shows points per person, what is under way or blocked, and the last week’s finishes', async () => {
     const { server, lead, member, sprint } = await startSprintingTeam();
-    const add = (title: string, points: number, status: 'todo' | 'doing' | 'done', assigneeId: string | null = member.id) =>
-      lead.call('POST /tasks', { sprintId: sprint.id, title, points, status, assigneeId });
+    const add = (
+      title: string,
+      points: number,
+      status: 'todo' | 'doing' | 'done',
+      assigneeId: string | null = member.id,
+    ) => lead.call('POST /tasks', { sprintId: sprint.id, title, points, status, assigneeId });
     await add('Long ago', 1, 'done');
     server.clock.advance(8 * DAY_MS);
     await add('Lately', 2, 'done');
     await add('Under way', 3, 'doing');
     await add('Waiting', 5, 'todo');
-    await lead.call('PATCH /tasks/:id', { id: (await add('Stuck', 8, 'todo', null)).id, blockedReason: 'Legal' });
+    await lead.call('PATCH /tasks/:id', {
+      id: (await add('Stuck', 8, 'todo', null)).id,
+      blockedReason: 'Legal',
+    });
 
     const { loads, current, finished } = await member.call('GET /team-work');
     expect(loads).toContainEqual({ assigneeId: member.id, taskCount: 4, points: 11, donePoints: 3 });

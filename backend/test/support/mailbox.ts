@@ -25,7 +25,8 @@ export async function openMailbox() {
     mails,
     state,
     env: { SMTP_URL: `smtp://127.0.0.1:${(listener.address() as AddressInfo).port}` },
-    codeFor: (email: string) => /code is (\d{6})/.exec(mails.findLast(({ to }) => to[0] === email)!.source)![1]!,
+    codeFor: (email: string) =>
+      /code is (\d{6})/.exec(mails.findLast(({ to }) => to[0] === email)!.source)![1]!,
     close: () => new Promise((resolve) => server.close(resolve)),
   };
 }

@@ -18,13 +18,24 @@ export async function startMailingServer(env: Record<string, string> = {}) {
 }
 
 export function publicContext({ ports, clock }: TestServer, clientAddress = '127.0.0.1') {
-  return { ports, global: globalStore(ports.engine), now: clock.now().toISOString(), clientAddress, caller: null };
+  return {
+    ports,
+    global: globalStore(ports.engine),
+    now: clock.now().toISOString(),
+    clientAddress,
+    caller: null,
+  };
 }
 
 /** An account with the usual password. An unproven one is what a server makes before it has mail. */
 export async function plantAccount(server: TestServer, email: string, { emailProven = false } = {}) {
   const context = publicContext(server);
-  const user = await createAccount(context, { email, password: PASSWORD, emailProven, authProvider: 'email' });
+  const user = await createAccount(context, {
+    email,
+    password: PASSWORD,
+    emailProven,
+    authProvider: 'email',
+  });
   return { ...server.client((await issueToken(context, user)).token), id: user.id };
 }
 

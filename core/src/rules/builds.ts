@@ -4,7 +4,11 @@ import type { Instant } from './dates';
 export const platformNames: Record<Build['platform'], string> = { ios: 'iOS', api: 'API' };
 
 /** `iOS 1.2 (7)`. */
-export function buildLabel({ platform, version, buildNumber }: Pick<Build, 'platform' | 'version' | 'buildNumber'>): string {
+export function buildLabel({
+  platform,
+  version,
+  buildNumber,
+}: Pick<Build, 'platform' | 'version' | 'buildNumber'>): string {
   return `${platformNames[platform]} ${version} (${buildNumber})`;
 }
 
@@ -24,7 +28,10 @@ export function handOver(reviewerId: string, at: Instant): Pick<Build, 'status' 
 export function startingState(
   reviewerId: string | null | undefined,
   at: Instant,
-): Pick<Build, 'status' | 'reviewerId' | 'handedAt' | 'reviewNote' | 'reviewedAt' | 'supersededById' | 'deletedAt'> {
+): Pick<
+  Build,
+  'status' | 'reviewerId' | 'handedAt' | 'reviewNote' | 'reviewedAt' | 'supersededById' | 'deletedAt'
+> {
   return {
     ...(reviewerId ? handOver(reviewerId, at) : { status: 'uploaded', reviewerId: null, handedAt: null }),
     reviewNote: null,

@@ -36,7 +36,9 @@ export function canDeleteRequest(request: Standing, { userId, role }: Person): b
 
 /** A Lead decides, but their own request only when they are the team's only Lead. */
 export function canDecideRequest(request: Standing, { userId, role }: Person, leadCount: number): boolean {
-  return request.state === 'proposed' && role === 'lead' && (request.proposerId !== userId || leadCount === 1);
+  return (
+    request.state === 'proposed' && role === 'lead' && (request.proposerId !== userId || leadCount === 1)
+  );
 }
 
 /** The fields that an edit sets. Changing what a Lead would be deciding on makes a new revision. */

@@ -15,7 +15,11 @@ export function sprintLengthProblem({
 }
 
 /** Each day once and in order, without those that the sprint's dates no longer cover. */
-export function daysOffWithin({ startDate, endDate, daysOff }: Pick<Sprint, 'startDate' | 'endDate' | 'daysOff'>): Day[] {
+export function daysOffWithin({
+  startDate,
+  endDate,
+  daysOff,
+}: Pick<Sprint, 'startDate' | 'endDate' | 'daysOff'>): Day[] {
   return [...new Set(daysOff)].filter((day) => day >= startDate && day <= endDate).sort();
 }
 

@@ -3,7 +3,10 @@ import { limits } from '../rules/limits';
 import { day, id, instant, optionalText, requiredText, stamped, wholeNumber } from './fields';
 import { taskSchema } from './tasks';
 
-export const changeRequestState = z.enum(['draft', 'proposed', 'approved', 'rejected'], 'Choose draft, proposed, approved or rejected');
+export const changeRequestState = z.enum(
+  ['draft', 'proposed', 'approved', 'rejected'],
+  'Choose draft, proposed, approved or rejected',
+);
 export type ChangeRequestState = z.infer<typeof changeRequestState>;
 
 export const changeRequestSchema = z.object({
@@ -38,12 +41,14 @@ export const changeRequestCommentSchema = z.object({
 });
 export type ChangeRequestComment = z.infer<typeof changeRequestCommentSchema>;
 
-export const newChangeRequestRequest = changeRequestSchema.pick({ projectId: true, title: true, pointsDelta: true }).extend({
-  id: id.optional(),
-  description: changeRequestSchema.shape.description.default(''),
-  reviewerId: id.nullable().default(null),
-  releaseId: id.nullable().default(null),
-});
+export const newChangeRequestRequest = changeRequestSchema
+  .pick({ projectId: true, title: true, pointsDelta: true })
+  .extend({
+    id: id.optional(),
+    description: changeRequestSchema.shape.description.default(''),
+    reviewerId: id.nullable().default(null),
+    releaseId: id.nullable().default(null),
+  });
 
 export const changeRequestChangesSchema = changeRequestSchema
   .pick({ title: true, description: true, pointsDelta: true, reviewerId: true, releaseId: true })

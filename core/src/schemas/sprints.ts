@@ -31,18 +31,35 @@ export const sprintSchema = z.object({
 });
 export type Sprint = z.infer<typeof sprintSchema>;
 
-export const sprintPlanSchema = sprintSchema.pick({ name: true, startDate: true, endDate: true, committedPoints: true, budgetTotal: true, currency: true, daysOff: true });
+export const sprintPlanSchema = sprintSchema.pick({
+  name: true,
+  startDate: true,
+  endDate: true,
+  committedPoints: true,
+  budgetTotal: true,
+  currency: true,
+  daysOff: true,
+});
 export type SprintPlan = z.infer<typeof sprintPlanSchema>;
 
-export const newSprintRequest = sprintPlanSchema.extend({ id: id.optional(), projectId: id, daysOff: sprintSchema.shape.daysOff.default([]) });
+export const newSprintRequest = sprintPlanSchema.extend({
+  id: id.optional(),
+  projectId: id,
+  daysOff: sprintSchema.shape.daysOff.default([]),
+});
 
 export const sprintChangesSchema = sprintPlanSchema.partial();
 export type SprintChanges = z.infer<typeof sprintChangesSchema>;
 
 export const sprintSummarySchema = sprintSchema.extend({
   /** How a closed sprint ended. */
-  outcome: z.object({ total: z.number(), remaining: z.number(), progressPct: z.number().nullable() }).nullable(),
+  outcome: z
+    .object({ total: z.number(), remaining: z.number(), progressPct: z.number().nullable() })
+    .nullable(),
 });
 export type SprintSummary = z.infer<typeof sprintSummarySchema>;
 
-export const sprintStateFilter = z.enum(['planned', 'active', 'closed', 'open'], 'Choose planned, active, closed or open');
+export const sprintStateFilter = z.enum(
+  ['planned', 'active', 'closed', 'open'],
+  'Choose planned, active, closed or open',
+);

@@ -30,7 +30,8 @@ export function useBuild(id: string): Read<Build> {
 export function useNextBuildNumber({ projectId, platform, version: typed }: BuildSeries): number {
   const version = typed.trim();
   const isAskable = version !== '' && version.length <= limits.version;
-  const fromServer = useRead('GET /next-build-number', isAskable ? { projectId, platform, version } : null).data?.buildNumber;
+  const fromServer = useRead('GET /next-build-number', isAskable ? { projectId, platform, version } : null)
+    .data?.buildNumber;
   const listed = useBuilds(projectId).data?.items.filter((build) => build.platform === platform) ?? [];
   const sameVersion = listed.filter((build) => build.versionKey === versionKey(version));
   return Math.max(fromServer ?? 1, ((sameVersion[0] ?? listed[0])?.buildNumber ?? 0) + 1);

@@ -1,7 +1,13 @@
 import type { OutputOf } from '@cockpit/core/api/routes';
 import { created, removed, updated } from '@cockpit/core/offline/rowChanges';
 import { canDecideRequest, DRAFT_STATE, requestEdit } from '@cockpit/core/rules/changeRequests';
-import type { ChangeRequest, ChangeRequestChanges, ChangeRequestComment, ChangeRequestState, DecisionRequest } from '@cockpit/core/schemas/changeRequests';
+import type {
+  ChangeRequest,
+  ChangeRequestChanges,
+  ChangeRequestComment,
+  ChangeRequestState,
+  DecisionRequest,
+} from '@cockpit/core/schemas/changeRequests';
 import type { Page } from '@cockpit/core/schemas/pages';
 import type { SprintView } from '@cockpit/core/schemas/sprintView';
 import { queueEdit, saveEdit, unsentStamp, type Outcome } from '@/lib/edits';
@@ -19,7 +25,10 @@ const DECIDE = 'POST /change-requests/:id/decision';
 
 export type Decision = DecisionRequest['decision'];
 
-export function useChangeRequests(projectId: string, state: ChangeRequestState): PagedRead<Page<ChangeRequest>> {
+export function useChangeRequests(
+  projectId: string,
+  state: ChangeRequestState,
+): PagedRead<Page<ChangeRequest>> {
   return usePagedRead('GET /change-requests', { projectId, state });
 }
 
@@ -51,18 +60,34 @@ export function usePendingDecision(id: string): Decision | undefined {
   return usePendingInput(DECIDE, id)?.decision as Decision | undefined;
 }
 
-export async function saveDraft(projectId: string, fields: Required<ChangeRequestChanges>): Promise<ChangeRequest> {
-  const draft = { ...unsentStamp(), ...fields, ...DRAFT_STATE, projectId, proposerId: currentWorkspace().userId };
+export async function saveDraft(
+  projectId: string,
+  fields: Required<ChangeRequestChanges>,
+): Promise<ChangeRequest> {
+  const draft = {
+    ...unsentStamp(),
+    ...fields,
+    ...DRAFT_STATE,
+    projectId,
+    proposerId: currentWorkspace().userId,
+  };
   const outcome = await saveEdit(
     'POST /change-requests',
     { id: draft.id, projectId, ...fields },
-    { label: t('changeRequests.labels.draft', { title: draft.title }), changes: [created('changeRequests', draft)] },
+    {
+      label: t('changeRequests.labels.draft', { title: draft.title }),
+      changes: [created('changeRequests', draft)],
+    },
   );
   return outcome.status === 'saved' ? outcome.answer : draft;
 }
 
 /** A form passes `saveEdit`, to show a refusal inline. */
-export function editChangeRequest(request: ChangeRequest, changes: ChangeRequestChanges, send: typeof saveEdit | typeof queueEdit): unknown {
+export function editChangeRequest(
+  request: ChangeRequest,
+  changes: ChangeRequestChanges,
+  send: typeof saveEdit | typeof queueEdit,
+): unknown {
   return send(
     'PATCH /change-requests/:id',
     { id: request.id, ...changes },
@@ -89,23 +114,36 @@ export function saveDecision(
   { id, revision, title }: ChangeRequest,
   details: Omit<DecisionRequest, 'id' | 'revision'>,
 ): Promise<Outcome<OutputOf<typeof DECIDE>>> {
-  return saveEdit(DECIDE, { id, revision, ...details }, { label: t(`changeRequests.labels.${details.decision}`, { title }) });
+  return saveEdit(
+    DECIDE,
+    { id, revision, ...details },
+    { label: t(`changeRequests.labels.${details.decision}`, { title }) },
+  );
 }
 
 export function deleteChangeRequest(request: ChangeRequest): void {
   queueEdit(
     'DELETE /change-requests/:id',
     { id: request.id },
-    { label: t('changeRequests.labels.delete', { title: request.title }), changes: [removed('changeRequests', request)] },
+    {
+      label: t('changeRequests.labels.delete', { title: request.title }),
+      changes: [removed('changeRequests', request)],
+    },
   );
 }
 
-export function commentOnRequest({ id: changeRequestId, projectId }: ChangeRequest, body: string): Promise<unknown> {
+export function commentOnRequest(
+  { id: changeRequestId, projectId }: ChangeRequest,
+  body: string,
+): Promise<unknown> {
   const comment = { ...unsentStamp(), changeRequestId, projectId, body, authorId: currentWorkspace().userId };
   return saveEdit(
     'POST /change-requests/:changeRequestId/comments',
     { id: comment.id, changeRequestId, body },
-    { label: t('changeRequests.labels.comment', { body }), changes: [created('changeRequestComments', comment)] },
+    {
+      label: t('changeRequests.labels.comment', { body }),
+      changes: [created('changeRequestComments', comment)],
+    },
   );
 }
 
@@ -113,6 +151,9 @@ export function deleteRequestComment(comment: ChangeRequestComment): void {
   queueEdit(
     'DELETE /change-request-comments/:id',
     { id: comment.id },
-    { label: t('changeRequests.discussion.delete', { body: comment.body }), changes: [removed('changeRequestComments', comment)] },
+    {
+      label: t('changeRequests.discussion.delete', { body: comment.body }),
+      changes: [removed('changeRequestComments', comment)],
+    },
   );
 }

@@ -1,4 +1,9 @@
-import type { ExportList, ImportPreview, ImportPreviewRequest, ImportRequest } from '@cockpit/core/schemas/imports';
+import type {
+  ExportList,
+  ImportPreview,
+  ImportPreviewRequest,
+  ImportRequest,
+} from '@cockpit/core/schemas/imports';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { saveEdit } from '@/lib/edits';
 import { t } from '@/lib/i18n';
@@ -23,8 +28,15 @@ export function useImportPreview(): UseMutationResult<ImportPreview, Error, Impo
 export function useImport(): UseMutationResult<void, Error, ImportRequest> {
   return useMutation({
     async mutationFn(request) {
-      const outcome = await saveEdit('POST /imports', request, { label: t('imports.submit', { count: request.rows.length }) });
-      showSnack({ message: outcome.status === 'saved' ? t('imports.done', { count: outcome.answer.added }) : t('imports.queued') });
+      const outcome = await saveEdit('POST /imports', request, {
+        label: t('imports.submit', { count: request.rows.length }),
+      });
+      showSnack({
+        message:
+          outcome.status === 'saved'
+            ? t('imports.done', { count: outcome.answer.added })
+            : t('imports.queued'),
+      });
     },
     networkMode: 'always',
   });

@@ -1,9 +1,9 @@
 import type { InputOf, OutputOf, ReadKey } from '@cockpit/core/api/routes';
 import { hashKey, useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo, useRef } from 'react';
+import { overlay } from '@/lib/cache/overlay';
 import { isGone, projectionOf } from '@/lib/cache/queryClient';
 import { needs } from '@/lib/edits/edit';
-import { viewerAt } from '@/lib/viewer';
 import { useClock } from '@/store/clock';
 import { useUnsent, useUnsentChanges } from './useUnsentEdits';
 import { useWorkspace } from './useWorkspace';
@@ -54,12 +54,10 @@ export function useRead<Key extends ReadKey>(
     fetchedFor.current = inputText;
   }, [isCachedApart, inputText, refetch]);
 
-  const data = useMemo(() => {
-    const [parameters] = JSON.parse(inputText);
-    const viewer = viewerAt(userId, clock);
-    const base = answer ?? projection.seed?.(changes, parameters, viewer);
-    return base && projection.apply ? projection.apply(base, changes, parameters, viewer) : base;
-  }, [answer, projection, changes, inputText, userId, clock]) as OutputOf<Key> | undefined;
+  const data = useMemo(
+    () => overlay(route, answer, { changes, inputText, userId, clock }),
+    [route, answer, changes, inputText, userId, clock],
+  ) as OutputOf<Key> | undefined;
 
   if (data !== undefined) return { data, status: 'ready', error: null, refetch };
   const status = query.error ? 'failed' : query.isPaused ? 'offline' : 'loading';

@@ -9,24 +9,52 @@ import { explainProblem } from '@/lib/problems';
 import { showSnack } from '@/store/snackbar';
 import { usePendingInput } from './useUnsentEdits';
 
-export async function createSprint({ timeZone, workingDays }: Team, projectId: string, plan: SprintPlan): Promise<Sprint> {
-  const sprint: Sprint = { ...unsentStamp(), ...plan, projectId, state: 'planned', timeZone, workingDays, startedAt: null, closedAt: null };
-  await saveEdit('POST /sprints', { id: sprint.id, projectId, ...plan }, { label: t('sprints.edits.create', { name: plan.name }), changes: [created('sprints', sprint)] });
+export async function createSprint(
+  { timeZone, workingDays }: Team,
+  projectId: string,
+  plan: SprintPlan,
+): Promise<Sprint> {
+  const sprint: Sprint = {
+    ...unsentStamp(),
+    ...plan,
+    projectId,
+    state: 'planned',
+    timeZone,
+    workingDays,
+    startedAt: null,
+    closedAt: null,
+  };
+  await saveEdit(
+    'POST /sprints',
+    { id: sprint.id, projectId, ...plan },
+    { label: t('sprints.edits.create', { name: plan.name }), changes: [created('sprints', sprint)] },
+  );
   return sprint;
 }
 
 export async function changeSprint(sprint: Sprint, changes: SprintChanges): Promise<void> {
-  await saveEdit('PATCH /sprints/:id', { id: sprint.id, ...changes }, { label: t('sprints.edits.change', { name: sprint.name }), changes: [updated('sprints', sprint, changes)] });
+  await saveEdit(
+    'PATCH /sprints/:id',
+    { id: sprint.id, ...changes },
+    {
+      label: t('sprints.edits.change', { name: sprint.name }),
+      changes: [updated('sprints', sprint, changes)],
+    },
+  );
 }
 
 export function startSprint({ id, name }: Sprint): void {
-  saveEdit('POST /sprints/:id/start', { id }, { label: t('sprints.edits.start', { name }) }).catch((error: unknown) =>
-    showSnack({ message: explainProblem(error), isProblem: true }),
+  saveEdit('POST /sprints/:id/start', { id }, { label: t('sprints.edits.start', { name }) }).catch(
+    (error: unknown) => showSnack({ message: explainProblem(error), isProblem: true }),
   );
 }
 
 export async function closeSprint({ id, name }: Sprint, carryToSprintId: string | null): Promise<void> {
-  await saveEdit('POST /sprints/:id/close', { id, carryToSprintId }, { label: t('sprints.edits.close', { name }) });
+  await saveEdit(
+    'POST /sprints/:id/close',
+    { id, carryToSprintId },
+    { label: t('sprints.edits.close', { name }) },
+  );
 }
 
 /** Asks first, and answers whether it went ahead. */
@@ -38,7 +66,11 @@ export async function deleteSprint({ sprint, tasks, spend, events }: SprintView)
     events: t('sprints.delete.events', { count: events.length }),
   });
   if (!(await confirmDelete(t('sprints.delete.question', { name }), effect))) return false;
-  queueEdit('DELETE /sprints/:id', { id }, { label: t('sprints.edits.delete', { name }), changes: [removed('sprints', sprint)] });
+  queueEdit(
+    'DELETE /sprints/:id',
+    { id },
+    { label: t('sprints.edits.delete', { name }), changes: [removed('sprints', sprint)] },
+  );
   return true;
 }
 

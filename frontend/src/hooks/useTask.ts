@@ -9,7 +9,9 @@ import { useWorkspace } from './useWorkspace';
 export function useTask(taskId: string): Read<Task> {
   const { queryClient } = useWorkspace();
   const unsent = useUnsentRow('tasks', taskId);
-  const opened = queryClient.getQueriesData<SprintView>({ queryKey: ['GET /sprints/:id'] }).map(([, view]) => view);
+  const opened = queryClient
+    .getQueriesData<SprintView>({ queryKey: ['GET /sprints/:id'] })
+    .map(([, view]) => view);
   const views = [...(useToday().data?.sprints ?? []), ...opened];
   const known = views.flatMap((view) => view?.tasks ?? []).find(({ id }) => id === taskId);
   return useRead('GET /tasks/:id', { id: taskId }, { fallback: known ?? unsent });

@@ -24,5 +24,8 @@ export function onBrowserConnectionChange(listener: () => void): () => void {
 
 /** Only a built app has the worker. Where a browser refuses it, the app still works, but needs the server to open. */
 export function keepAppShell(): void {
-  if (!__DEV__) whenSettled().then(() => navigator.serviceWorker.register('/service-worker.js')).catch(() => undefined);
+  if (!__DEV__)
+    whenSettled()
+      .then(() => navigator.serviceWorker.register('/service-worker.js'))
+      .catch(() => undefined);
 }

@@ -15,7 +15,7 @@ export function currentMoment(timeZone: string): Moment {
   return { at, day: dayInZoneOrLocal(at, timeZone) };
 }
 
-interface ClockReading {
+export interface ClockReading {
   now: Instant;
   deviceDay: Day;
 }

@@ -38,7 +38,11 @@ jest.mock('expo-crypto', () => {
 jest.mock('@sentry/react-native', () => ({ init: jest.fn() }));
 
 const SERVER = 'https://team.example';
-const network = { isUp: true, requests: [] as InternalAxiosRequestConfig[], canned: {} as Record<string, object> };
+const network = {
+  isUp: true,
+  requests: [] as InternalAxiosRequestConfig[],
+  canned: {} as Record<string, object>,
+};
 let maya: SignedIn;
 
 /** The stand-in answers at every address, so no request leaves the test. */
@@ -128,7 +132,10 @@ it('owes the server a logout that was made offline, in secure storage', async ()
 
   network.isUp = true;
   await sendOwedLogouts();
-  expect(network.requests.at(-1)).toMatchObject({ url: '/auth/logout', headers: { Authorization: `Bearer ${maya.token}` } });
+  expect(network.requests.at(-1)).toMatchObject({
+    url: '/auth/logout',
+    headers: { Authorization: `Bearer ${maya.token}` },
+  });
   expect(mockKeychain.items.size).toBe(0);
 });
 

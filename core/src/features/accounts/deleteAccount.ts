@@ -47,7 +47,8 @@ export async function deleteAccount(context: UserContext): Promise<void> {
   // A provider that is down must not keep anyone from deleting their account.
   await Promise.allSettled(
     identities.map(
-      ({ provider, refreshToken }) => refreshToken && ports.signIn.providers[provider]?.relay?.revoke(refreshToken),
+      ({ provider, refreshToken }) =>
+        refreshToken && ports.signIn.providers[provider]?.relay?.revoke(refreshToken),
     ),
   );
 }

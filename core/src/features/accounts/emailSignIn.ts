@@ -4,7 +4,10 @@ import { DuplicateRowError } from '../../store/engine';
 import { mailsCodes, redeemCode, sendCode } from './codes';
 import { accountAt, checkHoldsAccount, checkPassword, createAccount, issueToken } from './signIn';
 
-export async function signInWithPassword(context: PublicContext, request: LoginRequest): Promise<SignInAnswer> {
+export async function signInWithPassword(
+  context: PublicContext,
+  request: LoginRequest,
+): Promise<SignInAnswer> {
   const { email, password, code } = request;
   const known = await accountAt(context, email);
   if (known) {

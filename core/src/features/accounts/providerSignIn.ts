@@ -13,7 +13,11 @@ export function providerNotSetUp(name: ProviderName): ApiError {
 }
 
 function refusedBy(name: ProviderName): ApiError {
-  return new ApiError(401, 'provider_refused', `${providerLabels[name]} sign-in didn’t go through. Try again.`);
+  return new ApiError(
+    401,
+    'provider_refused',
+    `${providerLabels[name]} sign-in didn’t go through. Try again.`,
+  );
 }
 
 export function usableName(name: unknown): string | null {

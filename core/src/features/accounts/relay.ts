@@ -31,7 +31,8 @@ export async function ticketFor(
 ): Promise<string | null> {
   const provider = context.ports.signIn.providers[name];
   const tokens = await provider?.relay?.exchange(code, callbackUrl);
-  const signed = provider && tokens && (await readIdToken(name, provider, { idToken: tokens.idToken, nonce }));
+  const signed =
+    provider && tokens && (await readIdToken(name, provider, { idToken: tokens.idToken, nonce }));
   if (!signed) return null;
   const profile = {
     ...signed,

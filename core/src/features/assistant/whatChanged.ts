@@ -45,7 +45,10 @@ export async function whatChanged(
   const history = await store.history.list({
     where: { projectId, day: { gte: since }, kind: { in: kinds } },
     ...newest,
- orderBy: [['day', 'desc'], ['seq', 'desc']],
+    orderBy: [
+      ['day', 'desc'],
+      ['seq', 'desc'],
+    ],
   });
   // The team's day can begin up to 14 hours before that date does in UTC.
   const rollup = await store.activity.list({

@@ -15,7 +15,10 @@ function highestBuild({ store }: TeamScope, where: Where<Build>): Promise<Build 
 }
 
 /** Failed and deleted builds count too: a number is never used twice. */
-export async function checkNumberRises(scope: TeamScope, build: BuildSeries & Pick<Build, 'buildNumber'>): Promise<void> {
+export async function checkNumberRises(
+  scope: TeamScope,
+  build: BuildSeries & Pick<Build, 'buildNumber'>,
+): Promise<void> {
   const highest = await highestBuild(scope, inSeries(build));
   if (!highest || build.buildNumber > highest.buildNumber) return;
   const fact = highest.deletedAt ? 'was deleted, but its number stays used' : 'already exists';
@@ -41,6 +44,9 @@ export async function markSuperseded(scope: TeamScope, series: BuildSeries): Pro
   const newest = await highestBuild(scope, live);
   if (!newest) return;
   const { builds } = scope.store;
-  await builds.updateWhere({ ...live, status: 'failed', id: { not: newest.id } }, { supersededById: newest.id });
+  await builds.updateWhere(
+    { ...live, status: 'failed', id: { not: newest.id } },
+    { supersededById: newest.id },
+  );
   if (newest.supersededById) await builds.update(newest, { supersededById: null });
 }

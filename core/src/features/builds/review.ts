@@ -17,20 +17,33 @@ function checkNoResult(build: Build): void {
   if (hasResult(build)) throw conflict('build_settled', `${buildLabel(build)} has already ${build.status}`);
 }
 
-export async function handToReviewer(context: MemberContext, build: Build, reviewerId: string): Promise<Build> {
+export async function handToReviewer(
+  context: MemberContext,
+  build: Build,
+  reviewerId: string,
+): Promise<Build> {
   await checkMember(context, reviewerId, 'reviewerId');
   checkNoResult(build);
   if (awaitsReviewBy(build, reviewerId)) return build;
   return context.store.builds.update(build, handOver(reviewerId, context.now));
 }
 
-export async function recordResult(context: MemberContext, { id, result, note }: BuildResult): Promise<Build> {
+export async function recordResult(
+  context: MemberContext,
+  { id, result, note }: BuildResult,
+): Promise<Build> {
   const build = await requireBuild(context, id);
-  if (!build.reviewerId && !hasResult(build)) throw conflict('not_in_review', 'Hand this build to a reviewer first');
-  if (build.reviewerId !== context.user.id) throw forbidden('not_reviewer', 'Only its reviewer can pass or fail a build');
+  if (!build.reviewerId && !hasResult(build))
+    throw conflict('not_in_review', 'Hand this build to a reviewer first');
+  if (build.reviewerId !== context.user.id)
+    throw forbidden('not_reviewer', 'Only its reviewer can pass or fail a build');
   checkNoResult(build);
 
-  await context.store.builds.update(build, { status: result, reviewNote: note || null, reviewedAt: context.now });
+  await context.store.builds.update(build, {
+    status: result,
+    reviewNote: note || null,
+    reviewedAt: context.now,
+  });
   await markSuperseded(context, build);
   await recordActivity(context, {
     type: 'build_result',

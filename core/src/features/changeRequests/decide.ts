@@ -13,14 +13,21 @@ import { addComment } from './comments';
 import { requestHeadline } from './drafting';
 import { checkUndecided, countLeads, requireRequest } from './lookup';
 
-async function checkDecidable(context: MemberContext, request: ChangeRequest, revision?: number): Promise<void> {
+async function checkDecidable(
+  context: MemberContext,
+  request: ChangeRequest,
+  revision?: number,
+): Promise<void> {
   checkUndecided(request);
   if (request.state === 'draft') throw conflict('not_proposed', 'Propose this request first');
   if (!canDecideRequest(request, context.member, await countLeads(context))) {
     throw forbidden('own_request', 'Another Lead has to decide your own request');
   }
   if (revision !== undefined && revision !== request.revision) {
-    throw conflict('request_changed', 'This request was edited after you read it. Read it again, then decide.');
+    throw conflict(
+      'request_changed',
+      'This request was edited after you read it. Read it again, then decide.',
+    );
   }
 }
 
@@ -28,9 +35,15 @@ async function addRequestedTask(
   context: MemberContext,
   request: ChangeRequest,
   sprint: Sprint | null,
-  { id, title = request.title, points = request.pointsDelta, assigneeId = null }: NonNullable<DecisionRequest['task']>,
+  {
+    id,
+    title = request.title,
+    points = request.pointsDelta,
+    assigneeId = null,
+  }: NonNullable<DecisionRequest['task']>,
 ): Promise<string | undefined> {
-  if (!sprint) throw conflict('no_active_sprint', 'No sprint is active, so there’s nowhere to add the task', 'task');
+  if (!sprint)
+    throw conflict('no_active_sprint', 'No sprint is active, so there’s nowhere to add the task', 'task');
   if (!fitsOneTask(points)) throw invalid('task.points', `Give the task 0 to ${limits.taskPoints} points`);
   await checkMember(context, assigneeId, 'task.assigneeId');
   const draft = { id, title, points, assigneeId, status: 'todo', releaseId: request.releaseId } as const;

@@ -10,14 +10,19 @@ import type { Query } from '../../store/table';
 import { requireInProject } from '../projects/lookup';
 
 /** Someone else's draft answers exactly as a missing request does. */
-export async function requireRequest(context: MemberContext, id: string, field?: string): Promise<ChangeRequest> {
+export async function requireRequest(
+  context: MemberContext,
+  id: string,
+  field?: string,
+): Promise<ChangeRequest> {
   const request = await requireInProject(context, context.store.changeRequests, id, field);
   if (!canSeeRequest(request, context.user.id)) throw notFound(field);
   return request;
 }
 
 export function checkUndecided(request: ChangeRequest): void {
-  if (isDecided(request)) throw conflict('request_locked', `This request was ${request.state}, so it’s locked`);
+  if (isDecided(request))
+    throw conflict('request_locked', `This request was ${request.state}, so it’s locked`);
 }
 
 export function countLeads({ store }: TeamScope): Promise<number> {

@@ -96,7 +96,11 @@ export const changeRequestRoutes = {
     output: pageOf(changeRequestCommentSchema),
     async run(context, { changeRequestId, ...page }) {
       await requireRequest(context, changeRequestId);
-      return listPage(context.store.changeRequestComments, { where: { changeRequestId }, orderBy: OLDEST_FIRST }, page);
+      return listPage(
+        context.store.changeRequestComments,
+        { where: { changeRequestId }, orderBy: OLDEST_FIRST },
+        page,
+      );
     },
   }),
 

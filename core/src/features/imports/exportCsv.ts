@@ -26,13 +26,15 @@ export async function exportCsv({ store }: TeamScope, sprint: Sprint, list: Expo
   ];
   const spendRows = async (): Promise<unknown[][]> => [
     ['Date', 'Amount', 'Currency', 'Note', 'Added by'],
-    ...(await store.spend.list({ where, orderBy: [['date', 'asc'], ['seq', 'asc']] })).map((entry) => [
-      entry.date,
-      entry.amount,
-      sprint.currency,
-      entry.note,
-      names.get(entry.createdBy),
-    ]),
+    ...(
+      await store.spend.list({
+        where,
+        orderBy: [
+          ['date', 'asc'],
+          ['seq', 'asc'],
+        ],
+      })
+    ).map((entry) => [entry.date, entry.amount, sprint.currency, entry.note, names.get(entry.createdBy)]),
   ];
 
   const sprintName = sprint.name.replace(/[^\p{L}\p{N}]+/gu, '-');

@@ -2,7 +2,10 @@ import type { ColumnMapping, ImportField } from '../../schemas/imports';
 
 /** Letters and digits alone, without case or accents, so that `Story_Points` equals `story points`. */
 export function bareWords(text: string): string {
-  return text.normalize('NFD').toLowerCase().replace(/[^\p{L}\p{N}]/gu, '');
+  return text
+    .normalize('NFD')
+    .toLowerCase()
+    .replace(/[^\p{L}\p{N}]/gu, '');
 }
 
 const group = (names: string): string[] => names.split(',').map(bareWords);
@@ -28,7 +31,9 @@ const HEADER_NAMES: Record<ImportField, string[][]> = {
     group('Done, Completed'),
   ],
   assignee: [
-    group('Assignee, Assignees, Assigned to, Bearbeiter, Zugewiesene Person, Responsable, Persona asignada, Responsável'),
+    group(
+      'Assignee, Assignees, Assigned to, Bearbeiter, Zugewiesene Person, Responsable, Persona asignada, Responsável',
+    ),
     group('Owner, Who'),
   ],
   key: [
@@ -38,7 +43,11 @@ const HEADER_NAMES: Record<ImportField, string[][]> = {
   ],
 };
 
-const headerName = (cell: string): string => bareWords(cell.slice(0, 100)).replace(/^customfield|^benutzerdefiniertefelder|^champspersonnalises|^campopersonalizado/, '');
+const headerName = (cell: string): string =>
+  bareWords(cell.slice(0, 100)).replace(
+    /^customfield|^benutzerdefiniertefelder|^champspersonnalises|^campopersonalizado/,
+    '',
+  );
 
 export function mappingFromHeader(header: readonly string[]): ColumnMapping {
   const names = header.map(headerName);

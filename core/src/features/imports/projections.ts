@@ -1,4 +1,6 @@
 import type { ProjectionsFor } from '../../offline/projection';
 import type { importRoutes } from './routes';
 
-export const importProjections: ProjectionsFor<typeof importRoutes> = { 'GET /sprints/:id/export': { tables: ['sprints', 'tasks', 'spend', 'members'] } };
+export const importProjections: ProjectionsFor<typeof importRoutes> = {
+  'GET /sprints/:id/export': { tables: ['sprints', 'tasks', 'spend', 'members'] },
+};

@@ -1,6 +1,13 @@
 import { route } from '../../api/route';
 import { limits } from '../../rules/limits';
-import { csvFileSchema, exportRequest, importPreviewRequest, importPreviewSchema, importRequest, importResultSchema } from '../../schemas/imports';
+import {
+  csvFileSchema,
+  exportRequest,
+  importPreviewRequest,
+  importPreviewSchema,
+  importRequest,
+  importResultSchema,
+} from '../../schemas/imports';
 import { requireInProject } from '../projects/lookup';
 import { exportCsv } from './exportCsv';
 import { importTasks, previewImport } from './importTasks';
@@ -32,6 +39,7 @@ export const importRoutes = {
     access: 'member',
     input: exportRequest,
     output: csvFileSchema,
-    run: async (context, { id, list }) => exportCsv(context, await requireInProject(context, context.store.sprints, id), list),
+    run: async (context, { id, list }) =>
+      exportCsv(context, await requireInProject(context, context.store.sprints, id), list),
   }),
 };

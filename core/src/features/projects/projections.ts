@@ -3,12 +3,18 @@ import { applyToPage, applyToRow, changesTo, type RowChange } from '../../offlin
 import type { Project, ProjectSummary } from '../../schemas/projects';
 import type { projectRoutes } from './routes';
 
-const withoutWork = (project: Project): ProjectSummary => ({ ...project, activeSprint: null, openBugCount: 0 });
+const withoutWork = (project: Project): ProjectSummary => ({
+  ...project,
+  activeSprint: null,
+  openBugCount: 0,
+});
 
 function applyToActiveSprint(project: ProjectSummary, changes: readonly RowChange[]): ProjectSummary {
   const before = project.activeSprint;
   if (!before) return project;
-  const isDeleted = changesTo(changes, 'sprints').some(({ kind, row }) => kind === 'remove' && row.id === before.id);
+  const isDeleted = changesTo(changes, 'sprints').some(
+    ({ kind, row }) => kind === 'remove' && row.id === before.id,
+  );
   const activeSprint = isDeleted ? null : applyToRow(before, changes, 'sprints');
   return activeSprint === before ? project : { ...project, activeSprint };
 }
@@ -30,6 +36,16 @@ export const projectProjections: ProjectionsFor<typeof projectRoutes> = {
     apply: (project, changes) => applyToActiveSprint(applyToRow(project, changes, 'projects'), changes),
   },
   'GET /projects/:id/workflow': {
-    tables: ['designs', 'pins', 'builds', 'docs', 'bugs', 'testCases', 'changeRequests', 'releases', 'members'],
+    tables: [
+      'designs',
+      'pins',
+      'builds',
+      'docs',
+      'bugs',
+      'testCases',
+      'changeRequests',
+      'releases',
+      'members',
+    ],
   },
 };

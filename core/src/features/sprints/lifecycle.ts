@@ -48,14 +48,28 @@ async function carryOver(context: MemberContext, from: Sprint, tasks: Task[], to
   await recordHistory(atServerTime(context), target.timeZone, moves);
 }
 
-function asRemembered({ id, number, title, points, assigneeId, doneOn }: Task): SprintSnapshot['done'][number] {
+function asRemembered({
+  id,
+  number,
+  title,
+  points,
+  assigneeId,
+  doneOn,
+}: Task): SprintSnapshot['done'][number] {
   return { id, number, title, points, assigneeId, doneOn };
 }
 
-export async function closeSprint(context: MemberContext, sprint: Sprint, carryToSprintId: string | null): Promise<Sprint> {
+export async function closeSprint(
+  context: MemberContext,
+  sprint: Sprint,
+  carryToSprintId: string | null,
+): Promise<Sprint> {
   const { store, now } = context;
   if (sprint.state !== 'active') {
-    throw conflict('not_active', `${sprint.name} ${sprint.state === 'closed' ? 'is already closed' : 'hasn’t started'}`);
+    throw conflict(
+      'not_active',
+      `${sprint.name} ${sprint.state === 'closed' ? 'is already closed' : 'hasn’t started'}`,
+    );
   }
   const { tasks, burndown } = await readSprintView(context, sprint);
   const unfinished = tasks.filter(({ status }) => status !== 'done');

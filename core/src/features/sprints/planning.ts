@@ -36,7 +36,12 @@ export async function readPlanning(scope: TeamScope, projectId: string): Promise
     velocity: recent.flatMap(({ outcome, ...sprint }) => (outcome ? [velocityOf(sprint, outcome)] : [])),
     latestSprint: await store.sprints.first({ where: { projectId }, orderBy: LATEST_START_FIRST }),
     uncountedRequests: await store.changeRequests.list({
-      where: { projectId, state: 'approved', sprintId: null, decidedAt: { gte: started[0]?.startedAt ?? '' } },
+      where: {
+        projectId,
+        state: 'approved',
+        sprintId: null,
+        decidedAt: { gte: started[0]?.startedAt ?? '' },
+      },
       limit,
     }),
     leftovers: await store.tasks.list({

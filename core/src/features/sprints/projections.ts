@@ -10,7 +10,8 @@ export const sprintProjections: ProjectionsFor<typeof sprintRoutes> = {
     tables: ['projects', 'sprints'],
     apply: (page, changes, { projectId, state }) =>
       applyToPage(page, changes, 'sprints', {
-        belongs: (sprint) => (!projectId || sprint.projectId === projectId) && sprintStatesOf(state).includes(sprint.state),
+        belongs: (sprint) =>
+          (!projectId || sprint.projectId === projectId) && sprintStatesOf(state).includes(sprint.state),
         compare: latestStartFirst,
         complete: (sprint) => ({ ...sprint, outcome: null }),
       }),
@@ -18,7 +19,9 @@ export const sprintProjections: ProjectionsFor<typeof sprintRoutes> = {
   'GET /sprints/:id': {
     tables: sprintViewTables,
     seed(changes, { id }, viewer) {
-      const sprint = changesTo(changes, 'sprints').find(({ kind, row }) => kind === 'create' && row.id === id)?.row;
+      const sprint = changesTo(changes, 'sprints').find(
+        ({ kind, row }) => kind === 'create' && row.id === id,
+      )?.row;
       if (!sprint) return undefined;
       const rows = { sprint, tasks: [], spend: [], events: [], changeRequests: [], snapshot: null };
       return withFigures(rows, viewer.dayIn(sprint.timeZone));

@@ -4,7 +4,14 @@ import { sprintStatesOf } from '../../rules/sprints';
 import { byId, id } from '../../schemas/fields';
 import { pageOf, pageRequest } from '../../schemas/pages';
 import { planningSchema } from '../../schemas/planning';
-import { newSprintRequest, sprintChangesSchema, sprintSchema, sprintStateFilter, sprintSummarySchema, type Sprint } from '../../schemas/sprints';
+import {
+  newSprintRequest,
+  sprintChangesSchema,
+  sprintSchema,
+  sprintStateFilter,
+  sprintSummarySchema,
+  type Sprint,
+} from '../../schemas/sprints';
 import { sprintViewSchema } from '../../schemas/sprintView';
 import { listPage } from '../../store/paging';
 import { openProjectIds, requireInProject, requireProject } from '../projects/lookup';

@@ -5,7 +5,10 @@ import type { Task } from '../../schemas/tasks';
 import type { taskRoutes } from './routes';
 
 export const taskProjections: ProjectionsFor<typeof taskRoutes> = {
-  'GET /tasks/:id': { tables: ['projects', 'tasks'], apply: (task, changes) => applyToRow(task, changes, 'tasks') },
+  'GET /tasks/:id': {
+    tables: ['projects', 'tasks'],
+    apply: (task, changes) => applyToRow(task, changes, 'tasks'),
+  },
   'GET /team-work': {
     tables: ['projects', 'sprints', 'tasks'],
     apply(work, changes, { projectId }) {

@@ -21,7 +21,10 @@ export async function readTeamWork({ store, now }: TeamScope, projectIds: string
     })),
     current: [
       ...(await store.tasks.list({ where: { sprintId, status: 'doing' }, limit })),
-      ...(await store.tasks.list({ where: { sprintId, status: 'todo', blockedReason: { not: null } }, limit })),
+      ...(await store.tasks.list({
+        where: { sprintId, status: 'todo', blockedReason: { not: null } },
+        limit,
+      })),
     ],
     finished: await store.tasks.list({
       where: { projectId, doneAt: { gte: shiftInstant(now, -LATELY_DAYS * DAY_MS) } },

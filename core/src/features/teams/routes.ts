@@ -3,7 +3,15 @@ import { route } from '../../api/route';
 import { writeTeam } from '../../api/teamScope';
 import { nothing } from '../../schemas/fields';
 import { pageOf, pageRequest, queryFlag } from '../../schemas/pages';
-import { byUserId, joinTeamRequest, memberSchema, newTeamRequest, roleSchema, teamChangesRequest, teamSchema } from '../../schemas/teams';
+import {
+  byUserId,
+  joinTeamRequest,
+  memberSchema,
+  newTeamRequest,
+  roleSchema,
+  teamChangesRequest,
+  teamSchema,
+} from '../../schemas/teams';
 import type { Engine } from '../../store/engine';
 import { listPage, OLDEST_FIRST } from '../../store/paging';
 import { globalStore } from '../../store/stores';
@@ -14,7 +22,12 @@ import { checkKeepsLead, removeMember } from './removal';
 const MONDAY_TO_FRIDAY = [1, 2, 3, 4, 5];
 
 const wrongInviteCode = (): ApiError =>
-  new ApiError(404, 'wrong_invite_code', 'No team has this code. Ask a Lead for the current one.', 'inviteCode');
+  new ApiError(
+    404,
+    'wrong_invite_code',
+    'No team has this code. Ask a Lead for the current one.',
+    'inviteCode',
+  );
 
 export const teamRoutes = {
   'POST /teams': route({

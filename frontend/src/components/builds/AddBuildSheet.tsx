@@ -2,7 +2,15 @@ import { newBuildRequest, type Build } from '@cockpit/core/schemas/builds';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ChipsField, FormSheet, NumberField, SelectField, TextField, ToggleField, useMemberOptions } from '@/components/form';
+import {
+  ChipsField,
+  FormSheet,
+  NumberField,
+  SelectField,
+  TextField,
+  ToggleField,
+  useMemberOptions,
+} from '@/components/form';
 import { addBuild, useNextBuildNumber } from '@/hooks/useBuilds';
 import { useEditForm } from '@/hooks/useEditForm';
 import { platformOptions } from './badges';
@@ -43,7 +51,13 @@ export function AddBuildSheet({ projectId, like, onClose }: AddBuildSheetProps):
   return (
     <FormSheet form={form} title={t('builds.add')} submitLabel={t('builds.form.save')} onClose={onClose}>
       <ChipsField form={form} name="platform" label={t('builds.form.platform')} options={platformOptions} />
-      <TextField form={form} name="version" label={t('builds.form.version')} autoCapitalize="none" autoCorrect={false} />
+      <TextField
+        form={form}
+        name="version"
+        label={t('builds.form.version')}
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
       <NumberField
         form={form}
         name="buildNumber"
@@ -51,7 +65,13 @@ export function AddBuildSheet({ projectId, like, onClose }: AddBuildSheetProps):
         hint={t('builds.form.nextNumber', { number: nextNumber })}
         onFocus={() => setOwnNumber(true)}
       />
-      <TextField form={form} name="artifactNote" label={t('builds.form.artifact')} hint={t('builds.form.artifactHint')} autoCapitalize="none" />
+      <TextField
+        form={form}
+        name="artifactNote"
+        label={t('builds.form.artifact')}
+        hint={t('builds.form.artifactHint')}
+        autoCapitalize="none"
+      />
       <ToggleField form={form} name="signed" label={t('builds.signed')} />
       <SelectField form={form} name="reviewerId" label={t('builds.reviewer')} options={reviewers} />
     </FormSheet>

@@ -18,7 +18,9 @@ function BuildRow({ build }: { build: Build }): ReactElement {
   const { t } = useTranslation();
   const { nameOf } = useMembers();
   const now = useClock((clock) => clock.now);
-  const reviewer = build.reviewerId ? t('builds.reviewedBy', { name: nameOf(build.reviewerId) }) : t('builds.noReviewer');
+  const reviewer = build.reviewerId
+    ? t('builds.reviewedBy', { name: nameOf(build.reviewerId) })
+    : t('builds.noReviewer');
   return (
     <ListRow
       icon={platformIcons[build.platform]}
@@ -59,10 +61,21 @@ export function BuildCenterScreen(): ReactElement {
         key={platform}
         read={read}
         renderRow={(build) => <BuildRow build={build} />}
-        empty={<EmptyState icon="hammer" title={t('builds.empty')} text={t('builds.emptyText')} action={{ title: t('builds.addFirst'), onPress: add }} />}
+        empty={
+          <EmptyState
+            icon="hammer"
+            title={t('builds.empty')}
+            text={t('builds.emptyText')}
+            action={{ title: t('builds.addFirst'), onPress: add }}
+          />
+        }
       />
       {isAdding && (
-        <AddBuildSheet projectId={projectId} like={{ platform, ...read.data?.items[0], reviewerId: null }} onClose={() => setAdding(false)} />
+        <AddBuildSheet
+          projectId={projectId}
+          like={{ platform, ...read.data?.items[0], reviewerId: null }}
+          onClose={() => setAdding(false)}
+        />
       )}
     </Screen>
   );

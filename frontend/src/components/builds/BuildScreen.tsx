@@ -41,8 +41,17 @@ function Artifact({ build }: { build: Build }): ReactElement {
       <Text variant="large" color={build.artifactNote ? 'white' : 'muted'} selectable>
         {build.artifactNote || t('builds.noArtifact')}
       </Text>
-      {link && <Button look="ghost" icon="open" title={t('builds.openLink')} onPress={() => Linking.openURL(link).catch(explainFailure)} />}
-      <Text variant="meta">{t('builds.addedBy', { name: nameOf(build.createdBy), time: formatInstant(build.createdAt) })}</Text>
+      {link && (
+        <Button
+          look="ghost"
+          icon="open"
+          title={t('builds.openLink')}
+          onPress={() => Linking.openURL(link).catch(explainFailure)}
+        />
+      )}
+      <Text variant="meta">
+        {t('builds.addedBy', { name: nameOf(build.createdBy), time: formatInstant(build.createdAt) })}
+      </Text>
     </Card>
   );
 }
@@ -80,9 +89,20 @@ function Review({ build }: { build: Build }): ReactElement {
         />
       )}
       {supersededById ? (
-        <Button look="ghost" title={t('builds.review.openSuccessor')} onPress={() => openItem('build', supersededById)} />
+        <Button
+          look="ghost"
+          title={t('builds.review.openSuccessor')}
+          onPress={() => openItem('build', supersededById)}
+        />
       ) : (
-        status === 'failed' && <Button look="emphasis" icon="add" title={t('builds.review.supersede')} onPress={() => setSheet('supersede')} />
+        status === 'failed' && (
+          <Button
+            look="emphasis"
+            icon="add"
+            title={t('builds.review.supersede')}
+            onPress={() => setSheet('supersede')}
+          />
+        )
       )}
       {sheet === 'hand' && (
         <OptionSheet
@@ -93,7 +113,9 @@ function Review({ build }: { build: Build }): ReactElement {
           onClose={() => setSheet(null)}
         />
       )}
-      {sheet === 'supersede' && <AddBuildSheet projectId={build.projectId} like={build} onClose={() => setSheet(null)} />}
+      {sheet === 'supersede' && (
+        <AddBuildSheet projectId={build.projectId} like={build} onClose={() => setSheet(null)} />
+      )}
       {settling && <BuildResultSheet {...settling} onClose={() => setSettling(null)} />}
     </Section>
   );
@@ -108,19 +130,37 @@ export function BuildScreen(): ReactElement {
   const parent = read.data ? links.room(read.data.projectId, 'builds') : links.projects;
 
   async function askToDelete(build: Build): Promise<void> {
-    if (!(await confirmDelete(t('builds.delete.title', { build: buildLabel(build) }), t('builds.delete.effect')))) return;
+    if (
+      !(await confirmDelete(
+        t('builds.delete.title', { build: buildLabel(build) }),
+        t('builds.delete.effect'),
+      ))
+    )
+      return;
     deleteBuild(build);
     goBack(parent);
   }
 
   return (
-    <Screen title={read.data ? buildLabel(read.data) : t('builds.one')} subtitle={project?.name} parent={parent} onRefresh={read.refetch}>
+    <Screen
+      title={read.data ? buildLabel(read.data) : t('builds.one')}
+      subtitle={project?.name}
+      parent={parent}
+      onRefresh={read.refetch}
+    >
       <Loaded read={read}>
         {(build) => (
           <>
             <Artifact build={build} />
             <Review build={build} />
-            {isLead && <Button look="danger" icon="trash" title={t('builds.delete.action')} onPress={() => askToDelete(build)} />}
+            {isLead && (
+              <Button
+                look="danger"
+                icon="trash"
+                title={t('builds.delete.action')}
+                onPress={() => askToDelete(build)}
+              />
+            )}
           </>
         )}
       </Loaded>

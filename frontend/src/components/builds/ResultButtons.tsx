@@ -5,7 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { VerdictButtons } from '@/components/reviews/VerdictButtons';
 import type { Settling } from './BuildResultSheet';
 
-export function ResultButtons({ build, onSettle }: { build: Build; onSettle(settling: Settling): void }): ReactElement {
+export function ResultButtons({
+  build,
+  onSettle,
+}: {
+  build: Build;
+  onSettle(settling: Settling): void;
+}): ReactElement {
   const { t } = useTranslation();
   return (
     <VerdictButtons

@@ -4,7 +4,7 @@ import type { Burndown, SprintView } from '@cockpit/core/schemas/sprintView';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EntryRow } from '@/components/history/EntryRow';
-import { FewAtATime } from '@/components/tasks/FewAtATime';
+import { FewAtATime } from '@/components/ui/FewAtATime';
 import { Column, Divider, IconButton, ListRow, Row, ShowMore, Text } from '@/components/ui';
 import { useDayRevisions } from '@/hooks/useHistory';
 import { formatDay } from '@/lib/format';

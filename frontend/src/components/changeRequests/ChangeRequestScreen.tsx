@@ -4,8 +4,26 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ReleasePicker } from '@/components/releases/ReleasePicker';
-import { Avatar, Badge, Button, Card, Column, Loaded, Notice, Row, Screen, SideBySide, Text } from '@/components/ui';
-import { deleteChangeRequest, editChangeRequest, proposeDraft, useChangeRequest, type Decision } from '@/hooks/useChangeRequests';
+import {
+  Avatar,
+  Badge,
+  Button,
+  Card,
+  Column,
+  Loaded,
+  Notice,
+  Row,
+  Screen,
+  SideBySide,
+  Text,
+} from '@/components/ui';
+import {
+  deleteChangeRequest,
+  editChangeRequest,
+  proposeDraft,
+  useChangeRequest,
+  type Decision,
+} from '@/hooks/useChangeRequests';
 import { useMe } from '@/hooks/useMe';
 import { useMembers } from '@/hooks/useMembers';
 import { useProject } from '@/hooks/useProjects';
@@ -43,8 +61,15 @@ function Proposal({ request }: { request: ChangeRequest }): ReactElement {
       <Row>
         <Avatar name={name} />
         <Column gap="none" fill>
-          <Text variant="meta">{t('changeRequests.byline', { name, ago: formatAgo(request.proposedAt ?? request.createdAt, now) })}</Text>
-          {request.reviewerId && <Text variant="meta">{t('changeRequests.askedOf', { name: nameOf(request.reviewerId) })}</Text>}
+          <Text variant="meta">
+            {t('changeRequests.byline', {
+              name,
+              ago: formatAgo(request.proposedAt ?? request.createdAt, now),
+            })}
+          </Text>
+          {request.reviewerId && (
+            <Text variant="meta">{t('changeRequests.askedOf', { name: nameOf(request.reviewerId) })}</Text>
+          )}
         </Column>
       </Row>
     </Card>
@@ -52,7 +77,13 @@ function Proposal({ request }: { request: ChangeRequest }): ReactElement {
 }
 
 /** What comes next for a request, or how it ended. */
-function NextStep({ request, onDecide }: { request: ChangeRequest; onDecide(decision: Decision): void }): ReactElement {
+function NextStep({
+  request,
+  onDecide,
+}: {
+  request: ChangeRequest;
+  onDecide(decision: Decision): void;
+}): ReactElement {
   const { t } = useTranslation();
   const { isLead } = useMe();
   const { nameOf } = useMembers();
@@ -60,9 +91,25 @@ function NextStep({ request, onDecide }: { request: ChangeRequest; onDecide(deci
   if (state === 'approved' || state === 'rejected') {
     const day = decidedOn && formatDay(decidedOn, 'long');
     return (
-      <Notice tone={state === 'approved' ? 'success' : 'info'} icon="lock-closed" text={t(`changeRequests.decision.made.${state}`, { name: nameOf(decidedBy), day })}>
-        {taskId && <Button look="quiet" title={t('changeRequests.decision.openTask')} onPress={() => openItem('task', taskId)} />}
-        {sprintId && <Button look="quiet" title={t('changeRequests.decision.openSprint')} onPress={() => openItem('sprint', sprintId)} />}
+      <Notice
+        tone={state === 'approved' ? 'success' : 'info'}
+        icon="lock-closed"
+        text={t(`changeRequests.decision.made.${state}`, { name: nameOf(decidedBy), day })}
+      >
+        {taskId && (
+          <Button
+            look="quiet"
+            title={t('changeRequests.decision.openTask')}
+            onPress={() => openItem('task', taskId)}
+          />
+        )}
+        {sprintId && (
+          <Button
+            look="quiet"
+            title={t('changeRequests.decision.openSprint')}
+            onPress={() => openItem('sprint', sprintId)}
+          />
+        )}
       </Notice>
     );
   }
@@ -72,13 +119,23 @@ function NextStep({ request, onDecide }: { request: ChangeRequest; onDecide(deci
       {state === 'draft' ? (
         <>
           <Notice icon="eye-off" text={t('changeRequests.draftNotice')} />
-          <Button look="emphasis" icon="megaphone" title={t('changeRequests.propose')} onPress={() => proposeDraft(request)} />
+          <Button
+            look="emphasis"
+            icon="megaphone"
+            title={t('changeRequests.propose')}
+            onPress={() => proposeDraft(request)}
+          />
         </>
       ) : (
         <DecisionButtons
           request={request}
           onDecide={onDecide}
-          otherwise={<Notice icon="hourglass" text={t(isLead ? 'changeRequests.waitsForOtherLead' : 'changeRequests.waitsForLead')} />}
+          otherwise={
+            <Notice
+              icon="hourglass"
+              text={t(isLead ? 'changeRequests.waitsForOtherLead' : 'changeRequests.waitsForLead')}
+            />
+          }
         />
       )}
     </>
@@ -112,7 +169,14 @@ export function ChangeRequestScreen(): ReactElement {
       subtitle={project?.name}
       parent={parent}
       onRefresh={read.refetch}
-      actions={[shown && canEditRequest(shown, user.id) && { icon: 'create', label: t('changeRequests.edit'), onPress: () => setEditing(shown) }]}
+      actions={[
+        shown &&
+          canEditRequest(shown, user.id) && {
+            icon: 'create',
+            label: t('changeRequests.edit'),
+            onPress: () => setEditing(shown),
+          },
+      ]}
     >
       <Loaded read={read}>
         {(request) => (
@@ -139,13 +203,24 @@ export function ChangeRequestScreen(): ReactElement {
                 onChange={(releaseId) => editChangeRequest(request, { releaseId }, queueEdit)}
               />
               {canDeleteRequest(request, { userId: user.id, role }) && (
-                <Button look="danger" icon="trash" title={t('changeRequests.delete.action')} onPress={() => askToDelete(request)} />
+                <Button
+                  look="danger"
+                  icon="trash"
+                  title={t('changeRequests.delete.action')}
+                  onPress={() => askToDelete(request)}
+                />
               )}
             </Column>
           </SideBySide>
         )}
       </Loaded>
-      {editing && <RequestEditorSheet projectId={editing.projectId} request={editing} onClose={() => setEditing(null)} />}
+      {editing && (
+        <RequestEditorSheet
+          projectId={editing.projectId}
+          request={editing}
+          onClose={() => setEditing(null)}
+        />
+      )}
       {deciding && <DecisionSheet {...deciding} onClose={() => setDeciding(null)} />}
     </Screen>
   );

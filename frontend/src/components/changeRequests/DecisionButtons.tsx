@@ -16,7 +16,8 @@ export function DecisionButtons({ request, onDecide, otherwise }: DecisionButton
   const { t } = useTranslation();
   const canDecide = useCanDecide(request);
   const pending = usePendingDecision(request.id);
-  if (pending) return <Notice tone="warning" icon="time" text={t(`changeRequests.decision.pending.${pending}`)} />;
+  if (pending)
+    return <Notice tone="warning" icon="time" text={t(`changeRequests.decision.pending.${pending}`)} />;
   if (!canDecide) return otherwise;
   return (
     <VerdictButtons

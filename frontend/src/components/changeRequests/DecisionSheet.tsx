@@ -10,7 +10,9 @@ import { useEditForm } from '@/hooks/useEditForm';
 import { showSnack } from '@/store/snackbar';
 import { Consequence } from './Consequence';
 
-const schema = decisionRequest.pick({ note: true }).extend({ task: taskSchema.pick({ points: true, assigneeId: true }) });
+const schema = decisionRequest
+  .pick({ note: true })
+  .extend({ task: taskSchema.pick({ points: true, assigneeId: true }) });
 
 export interface Deciding {
   /** As it read when the Lead tapped. If it is edited after that, the server refuses the decision. */
@@ -31,7 +33,8 @@ export function DecisionSheet({ request, decision, onClose }: Deciding & { onClo
     defaults: { note: '', task: { points: fitsOneTask(pointsDelta) ? pointsDelta : 0, assigneeId: null } },
     async save({ note, task }) {
       const { status } = await saveDecision(request, { decision, note, task: addsTask ? task : undefined });
-      if (status === 'saved') showSnack({ message: t(`changeRequests.decision.done.${decision}`, { title }) });
+      if (status === 'saved')
+        showSnack({ message: t(`changeRequests.decision.done.${decision}`, { title }) });
       onClose();
     },
   });
@@ -64,7 +67,12 @@ export function DecisionSheet({ request, decision, onClose }: Deciding & { onClo
       {addsTask && (
         <>
           <NumberField form={form} name="task.points" label={t('changeRequests.decision.taskPoints')} />
-          <SelectField form={form} name="task.assigneeId" label={t('changeRequests.decision.assignee')} options={assignees} />
+          <SelectField
+            form={form}
+            name="task.assigneeId"
+            label={t('changeRequests.decision.assignee')}
+            options={assignees}
+          />
         </>
       )}
       <TextField form={form} name="note" label={t('changeRequests.decision.note')} multiline />

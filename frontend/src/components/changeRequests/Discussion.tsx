@@ -22,7 +22,12 @@ function CommentRow({ comment }: { comment: ChangeRequestComment }): ReactElemen
   const ago = useIsUnsent(comment.id) ? t('common.pending') : formatAgo(comment.createdAt, now);
 
   async function askToDelete(): Promise<void> {
-    if (await confirmDelete(t('changeRequests.discussion.deleteTitle'), t('changeRequests.discussion.deleteEffect'))) {
+    if (
+      await confirmDelete(
+        t('changeRequests.discussion.deleteTitle'),
+        t('changeRequests.discussion.deleteEffect'),
+      )
+    ) {
       deleteRequestComment(comment);
     }
   }

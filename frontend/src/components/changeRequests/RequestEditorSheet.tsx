@@ -1,4 +1,8 @@
-import { changeRequestChangesSchema, type ChangeRequest, type ChangeRequestState } from '@cockpit/core/schemas/changeRequests';
+import {
+  changeRequestChangesSchema,
+  type ChangeRequest,
+  type ChangeRequestState,
+} from '@cockpit/core/schemas/changeRequests';
 import { useRef, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -20,10 +24,17 @@ interface RequestEditorSheetProps {
   onClose(): void;
 }
 
-export function RequestEditorSheet({ projectId, request, onCreated, onClose }: RequestEditorSheetProps): ReactElement {
+export function RequestEditorSheet({
+  projectId,
+  request,
+  onCreated,
+  onClose,
+}: RequestEditorSheetProps): ReactElement {
   const { t } = useTranslation();
   const { user } = useMe();
-  const reviewers = useMemberOptions(t('changeRequests.form.nobody')).filter(({ value }) => value !== user.id);
+  const reviewers = useMemberOptions(t('changeRequests.form.nobody')).filter(
+    ({ value }) => value !== user.id,
+  );
   const createAs = useRef<ChangeRequestState>('draft');
   const { title = '', description = '', pointsDelta, reviewerId = null } = request ?? {};
   const form = useEditForm({
@@ -52,15 +63,34 @@ export function RequestEditorSheet({ projectId, request, onCreated, onClose }: R
       title={t(request ? 'changeRequests.edit' : 'changeRequests.new')}
       submitLabel={t(request ? 'common.save' : 'changeRequests.propose')}
       otherActions={
-        !request && <Button look="ghost" title={t('changeRequests.form.saveDraft')} disabled={form.isSaving} onPress={() => submitAs('draft')} />
+        !request && (
+          <Button
+            look="ghost"
+            title={t('changeRequests.form.saveDraft')}
+            disabled={form.isSaving}
+            onPress={() => submitAs('draft')}
+          />
+        )
       }
       onClose={onClose}
     >
       <TextField form={form} name="title" label={t('changeRequests.form.title')} />
       <TextField form={form} name="description" label={t('changeRequests.form.description')} multiline />
-      <NumberField form={form} name="pointsDelta" label={t('changeRequests.form.pointsDelta')} hint={t('changeRequests.form.pointsHint')} signed />
+      <NumberField
+        form={form}
+        name="pointsDelta"
+        label={t('changeRequests.form.pointsDelta')}
+        hint={t('changeRequests.form.pointsHint')}
+        signed
+      />
       {Number.isInteger(typedPoints) && <Consequence projectId={projectId} pointsDelta={typedPoints} />}
-      <SelectField form={form} name="reviewerId" label={t('changeRequests.form.reviewer')} hint={t('changeRequests.form.reviewerHint')} options={reviewers} />
+      <SelectField
+        form={form}
+        name="reviewerId"
+        label={t('changeRequests.form.reviewer')}
+        hint={t('changeRequests.form.reviewerHint')}
+        options={reviewers}
+      />
     </FormSheet>
   );
 }

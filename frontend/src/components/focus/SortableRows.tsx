@@ -17,10 +17,12 @@ function StillRows({ items, renderRow }: RowsProps): ReactElement {
 
 // The gesture libraries are large, so the list is usable before they arrive, and if they never do.
 const DraggableRows = lazy(() =>
-  whenSettled().then(() => import('./DraggableRows')).then(
-    (loaded) => ({ default: loaded.DraggableRows }),
-    () => ({ default: StillRows }),
-  ),
+  whenSettled()
+    .then(() => import('./DraggableRows'))
+    .then(
+      (loaded) => ({ default: loaded.DraggableRows }),
+      () => ({ default: StillRows }),
+    ),
 );
 
 export function SortableRows<Item extends { id: string }>(props: RowsProps<Item>): ReactElement {

@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FewAtATime } from '@/components/tasks/FewAtATime';
+import { FewAtATime } from '@/components/ui/FewAtATime';
 import { Button, Card, Row, Text } from '@/components/ui';
 import { dismissDigest, useDigest } from '@/hooks/useHistory';
 import { EntryRow } from './EntryRow';

@@ -1,4 +1,9 @@
-import type { ImportField, ImportLayout, ImportPreview, ImportPreviewRequest } from '@cockpit/core/schemas/imports';
+import type {
+  ImportField,
+  ImportLayout,
+  ImportPreview,
+  ImportPreviewRequest,
+} from '@cockpit/core/schemas/imports';
 import type { ReactElement } from 'react';
 import { Select } from '@/components/form';
 import { Button, Notice, Sheet } from '@/components/ui';
@@ -10,7 +15,9 @@ const fields: ImportField[] = ['title', 'points', 'status', 'assignee', 'key'];
 export type ReadingChoices = Pick<ImportPreviewRequest, 'layout' | 'mapping'>;
 
 function columnNames({ columns }: ImportPreview, numbers: number[]): string {
-  return numbers.map((column) => columns[column]?.name || t('imports.column', { number: column + 1 })).join(t('imports.fallback'));
+  return numbers
+    .map((column) => columns[column]?.name || t('imports.column', { number: column + 1 }))
+    .join(t('imports.fallback'));
 }
 
 /** A line for each field that a column feeds, such as `Title: Summary`. */
@@ -18,7 +25,12 @@ export function describeMapping(preview: ImportPreview): string {
   if (preview.layout === 'lines') return t('imports.layouts.lines');
   return fields
     .filter((field) => preview.mapping[field].length > 0)
-    .map((field) => t('common.labelWithValue', { label: t(`imports.fields.${field}`), value: columnNames(preview, preview.mapping[field]) }))
+    .map((field) =>
+      t('common.labelWithValue', {
+        label: t(`imports.fields.${field}`),
+        value: columnNames(preview, preview.mapping[field]),
+      }),
+    )
     .join('\n');
 }
 
@@ -30,7 +42,13 @@ interface ColumnsSheetProps {
   onClose(): void;
 }
 
-export function ColumnsSheet({ preview, isBusy, problem, onChange, onClose }: ColumnsSheetProps): ReactElement {
+export function ColumnsSheet({
+  preview,
+  isBusy,
+  problem,
+  onChange,
+  onClose,
+}: ColumnsSheetProps): ReactElement {
   const { layout, columns, mapping } = preview;
 
   function fieldSelect(field: ImportField): ReactElement {
@@ -44,7 +62,10 @@ export function ColumnsSheet({ preview, isBusy, problem, onChange, onClose }: Co
         label={t(`imports.fields.${field}`)}
         hint={example && t('imports.sample', { example })}
         error={field === 'title' && chosen.length === 0 ? t('imports.needsTitle') : undefined}
-        options={choices.map((value) => ({ value, label: columnNames(preview, value) || t('imports.unused') }))}
+        options={choices.map((value) => ({
+          value,
+          label: columnNames(preview, value) || t('imports.unused'),
+        }))}
         value={chosen}
         disabled={isBusy}
         onChange={(value) => onChange({ layout, mapping: { ...mapping, [field]: value } })}

@@ -24,7 +24,11 @@ export function ImportScreen(): ReactElement {
   const [shown, setShown] = useState<{ source: ImportSource; preview: ImportPreview } | null>(null);
   const [problem, setProblem] = useState<string | null>(null);
   const [isMapping, setMapping] = useState(false);
-  const frame = { title: t('imports.title'), subtitle: read.data?.sprint.name, parent: links.board(sprintId) };
+  const frame = {
+    title: t('imports.title'),
+    subtitle: read.data?.sprint.name,
+    parent: links.board(sprintId),
+  };
   const explain = (error: unknown): void => setProblem(explainProblem(error));
 
   useLeaveGuard(pasted.trim() !== '' && !importing.isSuccess);
@@ -81,7 +85,16 @@ export function ImportScreen(): ReactElement {
       </Card>
     );
     return (
-      <Screen {...frame} fixed footer={<>{!isMapping && notice}{submit}</>}>
+      <Screen
+        {...frame}
+        fixed
+        footer={
+          <>
+            {!isMapping && notice}
+            {submit}
+          </>
+        }
+      >
         <PreviewList preview={preview} header={summary} />
         {isMapping && (
           <ColumnsSheet
@@ -101,12 +114,23 @@ export function ImportScreen(): ReactElement {
       <Loaded read={read}>
         {({ sprint }) =>
           sprint.state === 'closed' ? (
-            <EmptyState icon="lock-closed" title={t('imports.closed', { sprint: sprint.name })} text={t('imports.closedText')} />
+            <EmptyState
+              icon="lock-closed"
+              title={t('imports.closed', { sprint: sprint.name })}
+              text={t('imports.closedText')}
+            />
           ) : (
             <>
               <Column>
                 <Field label={t('imports.paste')}>
-                  <Input multiline label={t('imports.paste')} placeholder={t('imports.example')} value={pasted} onChangeText={setPasted} style={styles.paste} />
+                  <Input
+                    multiline
+                    label={t('imports.paste')}
+                    placeholder={t('imports.example')}
+                    value={pasted}
+                    onChangeText={setPasted}
+                    style={styles.paste}
+                  />
                 </Field>
                 <Button
                   look="emphasis"

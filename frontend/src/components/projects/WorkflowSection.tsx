@@ -24,7 +24,9 @@ export function WorkflowSection({ projectId }: { projectId: string }): ReactElem
 
   function describe(name: SectionName, counts?: SectionCounts): string {
     if (!counts?.total) return t(`projects.workflow.${name}.purpose`);
-    return counts.open > 0 ? t(`projects.workflow.${name}.open`, { count: counts.open }) : t(`projects.workflow.${name}.settled`, { count: counts.total });
+    return counts.open > 0
+      ? t(`projects.workflow.${name}.open`, { count: counts.open })
+      : t(`projects.workflow.${name}.settled`, { count: counts.total });
   }
 
   return (
@@ -41,7 +43,9 @@ export function WorkflowSection({ projectId }: { projectId: string }): ReactElem
                 {...look}
                 title={t(`projects.workflow.${name}.name`)}
                 subtitle={describe(name, workflow?.[name])}
-                badges={[waiting > 0 && { text: t('projects.workflow.waiting', { count: waiting }), tone: 'pink' }]}
+                badges={[
+                  waiting > 0 && { text: t('projects.workflow.waiting', { count: waiting }), tone: 'pink' },
+                ]}
                 onPress={() => router.push(links.room(projectId, room))}
               />
             </Fragment>

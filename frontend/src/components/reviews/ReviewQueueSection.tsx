@@ -40,7 +40,11 @@ function ReviewCard({ item, onSettle, onDecide }: ReviewCardProps): ReactElement
         bare
         icon={isBuild ? platformIcons[item.build.platform] : stateLooks.proposed.icon}
         title={item.title}
-        subtitle={t('reviews.byline', { project: project?.key, name, ago: formatAgo(item.waitingSince, now) })}
+        subtitle={t('reviews.byline', {
+          project: project?.key,
+          name,
+          ago: formatAgo(item.waitingSince, now),
+        })}
         badges={[isBuild ? signedBadge(item.build) : pointsBadge(item.changeRequest.pointsDelta)]}
         onPress={open}
       />
@@ -68,12 +72,20 @@ export function ReviewQueueSection({ queue }: { queue: ReviewItem[] }): ReactEle
   return (
     <>
       {queue.length > 0 && (
-        <Section title={t('reviews.title')} icon="file-tray-full" action={<Badge tone="pink" text={t('reviews.count', { count: queue.length })} />}>
+        <Section
+          title={t('reviews.title')}
+          icon="file-tray-full"
+          action={<Badge tone="pink" text={t('reviews.count', { count: queue.length })} />}
+        >
           {shown.map((item) => (
             <ReviewCard key={item.id} item={item} onSettle={setSettling} onDecide={setDeciding} />
           ))}
           {shown.length < queue.length && (
-            <Button look="ghost" title={t('reviews.showAll', { count: queue.length })} onPress={() => setShowsAll(true)} />
+            <Button
+              look="ghost"
+              title={t('reviews.showAll', { count: queue.length })}
+              onPress={() => setShowsAll(true)}
+            />
           )}
         </Section>
       )}

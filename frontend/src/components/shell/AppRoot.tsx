@@ -40,7 +40,7 @@ export function AppRoot(): ReactElement | null {
     void Promise.allSettled([loadFonts(), useAccount.getState().isRestored || restoreSession()]).then(() => {
       setReady(true);
       SplashScreen.hide();
- preloadLaterParts();
+      preloadLaterParts();
     });
     return startClock();
   }, []);

@@ -8,7 +8,10 @@ import { whenSettled } from '@/lib/whenSettled';
 import { showSnack } from '@/store/snackbar';
 import type { LaterParts } from './later';
 
-const useDownload = create<{ parts: LaterParts | null; error: Error | null }>(() => ({ parts: null, error: null }));
+const useDownload = create<{ parts: LaterParts | null; error: Error | null }>(() => ({
+  parts: null,
+  error: null,
+}));
 
 async function download(): Promise<void> {
   if (useDownload.getState().parts) return;
@@ -31,7 +34,10 @@ function awaiting<Name extends keyof LaterParts>(name: Name, Meanwhile: Componen
 
 function NothingYet(): ReactNode {
   useEffect(
-    () => useDownload.subscribe(({ error }) => error && showSnack({ message: explainProblem(error), isProblem: true })),
+    () =>
+      useDownload.subscribe(
+        ({ error }) => error && showSnack({ message: explainProblem(error), isProblem: true }),
+      ),
     [],
   );
   return null;

@@ -7,7 +7,7 @@ import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Field, FormSheet } from '@/components/form';
-import { FewAtATime } from '@/components/tasks/FewAtATime';
+import { FewAtATime } from '@/components/ui/FewAtATime';
 import { Card, Chips, Row, Sheet, Spinner, Text, Toggle } from '@/components/ui';
 import { useEditForm } from '@/hooks/useEditForm';
 import { useMe } from '@/hooks/useMe';

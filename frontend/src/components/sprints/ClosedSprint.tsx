@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { BurndownCard } from '@/components/burndown/BurndownCard';
 import { ExportButtons } from '@/components/imports/ExportButtons';
 import { SprintSpendSection } from '@/components/spend/SprintSpendSection';
-import { FewAtATime } from '@/components/tasks/FewAtATime';
+import { FewAtATime } from '@/components/ui/FewAtATime';
 import {
   Button,
   Card,

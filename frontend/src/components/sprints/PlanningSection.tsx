@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { pointsBadge } from '@/components/changeRequests/badges';
-import { FewAtATime } from '@/components/tasks/FewAtATime';
+import { FewAtATime } from '@/components/ui/FewAtATime';
 import { PersonLoadRow, useEveryonesLoad } from '@/components/tasks/PersonLoadRow';
 import { TaskRow } from '@/components/tasks/TaskRow';
 import { Button, Card, Column, IconButton, ListRow, Meter, Row, Section, Text } from '@/components/ui';

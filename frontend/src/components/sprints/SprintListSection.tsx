@@ -38,7 +38,16 @@ export function SprintListSection({ projectId }: { projectId: string }): ReactEl
     <Section
       title={t('sprints.title')}
       icon="calendar"
-      action={isLead && <Button look="ghost" icon="add" title={t('sprints.plan')} onPress={() => router.push(links.newSprint(projectId))} />}
+      action={
+        isLead && (
+          <Button
+            look="ghost"
+            icon="add"
+            title={t('sprints.plan')}
+            onPress={() => router.push(links.newSprint(projectId))}
+          />
+        )
+      }
     >
       {sprints.length === 0 && <Text color="muted">{t('sprints.noOthers')}</Text>}
       {sprints.map((sprint) => (

@@ -20,7 +20,11 @@ function likelyCurrency(): string {
   return regionCode === 'US' ? 'USD' : 'EUR';
 }
 
-export function prefilledPlan({ timeZone, workingDays }: Team, previous: Sprint | null, velocity: Velocity[]): SprintPlan {
+export function prefilledPlan(
+  { timeZone, workingDays }: Team,
+  previous: Sprint | null,
+  velocity: Velocity[],
+): SprintPlan {
   const first = { name: t('sprints.firstName'), currency: likelyCurrency() };
   return proposeSprint({ previous, velocity, today: currentMoment(timeZone).day, workingDays, first });
 }

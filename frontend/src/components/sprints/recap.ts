@@ -14,15 +14,33 @@ export function writeRecap(project: Project, view: SprintView, snapshot: SprintS
   const scope = total - sprint.committedPoints;
   const money = (amount: string): string => formatMoney(amount, sprint.currency);
   const listed = (heading: string, entries: RememberedTask[]): string[] =>
-    entries.length === 0 ? [] : ['', heading, ...entries.map((task) => `- ${taskKey(project.key, task)} ${task.title} (${task.points})`)];
+    entries.length === 0
+      ? []
+      : [
+          '',
+          heading,
+          ...entries.map((task) => `- ${taskKey(project.key, task)} ${task.title} (${task.points})`),
+        ];
 
   return [
     `${project.name}: ${sprint.name} (${formatDayRange(sprint.startDate, sprint.endDate)})`,
-    t('sprints.pointsDone', { done: total - remaining, total }) + (progressPct === null ? '' : ` (${progressPct}%)`),
+    t('sprints.pointsDone', { done: total - remaining, total }) +
+      (progressPct === null ? '' : ` (${progressPct}%)`),
     ...(scope === 0 ? [] : [t('sprints.recap.scope', { committed: sprint.committedPoints, total })]),
-    ...(budget ? [t('sprints.recap.budget', { spent: money(budget.spent), total: money(budget.total), pct: budget.pct })] : []),
+    ...(budget
+      ? [
+          t('sprints.recap.budget', {
+            spent: money(budget.spent),
+            total: money(budget.total),
+            pct: budget.pct,
+          }),
+        ]
+      : []),
     ...listed(t('sprints.recap.done'), snapshot.done),
-    ...listed(t(snapshot.carriedToSprintId ? 'sprints.recap.carried' : 'sprints.recap.unfinished'), snapshot.unfinished),
+    ...listed(
+      t(snapshot.carriedToSprintId ? 'sprints.recap.carried' : 'sprints.recap.unfinished'),
+      snapshot.unfinished,
+    ),
     ...listed(t('sprints.recap.late'), tasksLeftBehind(snapshot, tasks).reportedLate),
   ].join('\n');
 }

@@ -8,7 +8,15 @@ import { saveTask } from '@/hooks/useTaskEdits';
 
 const schema = z.object({ blockedReason: taskSchema.shape.blockedReason.unwrap() });
 
-export function BlockSheet({ task, timeZone, onClose }: { task: Task; timeZone: string; onClose(): void }): ReactElement {
+export function BlockSheet({
+  task,
+  timeZone,
+  onClose,
+}: {
+  task: Task;
+  timeZone: string;
+  onClose(): void;
+}): ReactElement {
   const { t } = useTranslation();
   const form = useEditForm({
     schema,
@@ -16,8 +24,21 @@ export function BlockSheet({ task, timeZone, onClose }: { task: Task; timeZone: 
     save: (values) => saveTask(task, values, timeZone).then(onClose),
   });
   return (
-    <FormSheet form={form} title={t('tasks.blocked.mark')} subtitle={task.title} submitLabel={t('common.save')} onClose={onClose}>
-      <TextField form={form} name="blockedReason" label={t('tasks.blocked.reason')} hint={t('tasks.blocked.hint')} multiline autoFocus />
+    <FormSheet
+      form={form}
+      title={t('tasks.blocked.mark')}
+      subtitle={task.title}
+      submitLabel={t('common.save')}
+      onClose={onClose}
+    >
+      <TextField
+        form={form}
+        name="blockedReason"
+        label={t('tasks.blocked.reason')}
+        hint={t('tasks.blocked.hint')}
+        multiline
+        autoFocus
+      />
     </FormSheet>
   );
 }

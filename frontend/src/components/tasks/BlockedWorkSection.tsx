@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Section } from '@/components/ui';
 import { useMe } from '@/hooks/useMe';
-import { FewAtATime } from './FewAtATime';
+import { FewAtATime } from '@/components/ui/FewAtATime';
 import { TaskRow } from './TaskRow';
 
 export function BlockedWorkSection({ sprints }: { sprints: SprintView[] }): ReactElement | null {

@@ -30,15 +30,20 @@ function Board({ view: { sprint, tasks, burndown } }: { view: SprintView }): Rea
   const search = useDeferredValue(typed);
   const todoList = useRef<FlashListRef<Task>>(null);
   const assigneeId = isMine ? user.id : undefined;
-  const columns = useMemo(() => boardColumns(tasks, { projectKey, search, assigneeId }), [tasks, projectKey, search, assigneeId]);
+  const columns = useMemo(
+    () => boardColumns(tasks, { projectKey, search, assigneeId }),
+    [tasks, projectKey, search, assigneeId],
+  );
   const isOpen = sprint.state !== 'closed';
   const isFiltered = isMine || search.trim() !== '';
-  const headingOf = (status: TaskStatus): string => `${t(`tasks.status.${status}`)} ${formatNumber(columns[status].length)}`;
+  const headingOf = (status: TaskStatus): string =>
+    `${t(`tasks.status.${status}`)} ${formatNumber(columns[status].length)}`;
 
   function find(text: string): void {
     setTyped(text);
     const found = boardColumns(tasks, { projectKey, search: text, assigneeId });
-    if (found[segment].length === 0) setSegment(taskStatuses.find((status) => found[status].length > 0) ?? segment);
+    if (found[segment].length === 0)
+      setSegment(taskStatuses.find((status) => found[status].length > 0) ?? segment);
   }
 
   function showAdded(): void {
@@ -50,7 +55,14 @@ function Board({ view: { sprint, tasks, burndown } }: { view: SprintView }): Rea
   function whenEmpty(status: TaskStatus): ReactElement {
     if (tasks.length === 0 && isOpen && status === 'todo') {
       const action = { title: t('tasks.import'), onPress: () => router.push(links.importTasks(sprint.id)) };
-      return <EmptyState icon="checkbox" title={t('tasks.board.emptyTitle')} text={t('tasks.board.emptyText')} action={action} />;
+      return (
+        <EmptyState
+          icon="checkbox"
+          title={t('tasks.board.emptyTitle')}
+          text={t('tasks.board.emptyText')}
+          action={action}
+        />
+      );
     }
     return (
       <Text color="muted" centered style={styles.nothing}>
@@ -66,16 +78,40 @@ function Board({ view: { sprint, tasks, burndown } }: { view: SprintView }): Rea
       title={sprint.name}
       subtitle={t('sprints.pointsDone', { done: burndown.total - burndown.remaining, total: burndown.total })}
       parent={itemLink('project', sprint.projectId)}
-      actions={[{ icon: 'stats-chart', label: t('sprints.details'), onPress: () => router.navigate(itemLink('sprint', sprint.id)) }]}
+      actions={[
+        {
+          icon: 'stats-chart',
+          label: t('sprints.details'),
+          onPress: () => router.navigate(itemLink('sprint', sprint.id)),
+        },
+      ]}
       footer={isOpen && <QuickAddTask sprint={sprint} assigneeId={assigneeId} onAdded={showAdded} />}
     >
       <StageNotice sprint={sprint} />
       <Row>
-        <Input label={t('tasks.board.search')} placeholder={t('tasks.board.search')} value={typed} onChangeText={find} autoCorrect={false} autoCapitalize="none" style={styles.search} />
-        <Chip label={t('tasks.board.mine')} icon="person" isChosen={isMine} onPress={() => setMine(!isMine)} />
+        <Input
+          label={t('tasks.board.search')}
+          placeholder={t('tasks.board.search')}
+          value={typed}
+          onChangeText={find}
+          autoCorrect={false}
+          autoCapitalize="none"
+          style={styles.search}
+        />
+        <Chip
+          label={t('tasks.board.mine')}
+          icon="person"
+          isChosen={isMine}
+          onPress={() => setMine(!isMine)}
+        />
       </Row>
       {!isWide && (
-        <Segments label={t('tasks.fields.status')} options={taskStatuses.map((value) => ({ value, label: headingOf(value) }))} value={segment} onChange={setSegment} />
+        <Segments
+          label={t('tasks.fields.status')}
+          options={taskStatuses.map((value) => ({ value, label: headingOf(value) }))}
+          value={segment}
+          onChange={setSegment}
+        />
       )}
       <Row fill gap="lg" style={styles.columns}>
         {(isWide ? taskStatuses : [segment]).map((status) => (
@@ -93,7 +129,12 @@ function Board({ view: { sprint, tasks, burndown } }: { view: SprintView }): Rea
               ref={status === 'todo' ? todoList : undefined}
               items={columns[status]}
               empty={whenEmpty(status)}
-              renderRow={(task) => <TaskRow task={task} movesInZone={isOpen || status !== 'done' ? sprint.timeZone : undefined} />}
+              renderRow={(task) => (
+                <TaskRow
+                  task={task}
+                  movesInZone={isOpen || status !== 'done' ? sprint.timeZone : undefined}
+                />
+              )}
             />
           </Column>
         ))}

@@ -5,7 +5,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Row, Section, Text } from '@/components/ui';
 import { links } from '@/lib/links';
-import { FewAtATime } from './FewAtATime';
+import { FewAtATime } from '@/components/ui/FewAtATime';
 import { QuickAddTask } from './QuickAddTask';
 import { TaskFormSheet } from './TaskFormSheet';
 import { TaskRow } from './TaskRow';

@@ -7,7 +7,7 @@ import { Card, CardGrid, Column, Divider, Loaded, Screen, Text } from '@/compone
 import { useProject } from '@/hooks/useProjects';
 import { useRead } from '@/hooks/useRead';
 import { links } from '@/lib/links';
-import { FewAtATime } from './FewAtATime';
+import { FewAtATime } from '@/components/ui/FewAtATime';
 import { PersonLoadRow, useEveryonesLoad } from './PersonLoadRow';
 import { TaskRow } from './TaskRow';
 

@@ -1,6 +1,6 @@
 import { Fragment, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/ui';
+import { Button } from './Button';
 
 const MORE_AT_A_TIME = 25;
 
@@ -11,7 +11,11 @@ interface FewAtATimeProps<Item> {
 }
 
 /** Rows inside a page that scrolls as a whole, where a sprint's thousands can't all be drawn. */
-export function FewAtATime<Item extends { id: string }>({ items, atFirst, children }: FewAtATimeProps<Item>): ReactElement {
+export function FewAtATime<Item extends { id: string }>({
+  items,
+  atFirst,
+  children,
+}: FewAtATimeProps<Item>): ReactElement {
   const { t } = useTranslation();
   const [shown, setShown] = useState(atFirst);
   return (
@@ -20,7 +24,11 @@ export function FewAtATime<Item extends { id: string }>({ items, atFirst, childr
         <Fragment key={item.id}>{children(item)}</Fragment>
       ))}
       {items.length > shown && (
-        <Button look="quiet" title={t('tasks.showMore', { count: items.length - shown })} onPress={() => setShown(shown + MORE_AT_A_TIME)} />
+        <Button
+          look="quiet"
+          title={t('tasks.showMore', { count: items.length - shown })}
+          onPress={() => setShown(shown + MORE_AT_A_TIME)}
+        />
       )}
     </>
   );
