@@ -1,4 +1,14 @@
-import { useLayoutEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  createContext,
+  memo,
+  use,
+  useCallback,
+  useLayoutEffect,
+  useMemo,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
@@ -37,8 +47,8 @@ interface DraggableRowProps extends Pick<RowsProps, 'onMove'> {
   /** Each row's height with its gap. Rows differ, since text wraps. */
   spans: number[];
   drag: SharedValue<Drag | null>;
-  onMeasure(height: number): void;
-  children(handle: ReactNode): ReactNode;
+  id: string;
+  onMeasure(id: string, height: number): void;
 }
 
 type HandleProps = Pick<DraggableRowProps, 'index' | 'spans' | 'drag' | 'onMove'> & {
@@ -80,7 +90,23 @@ function Handle({ index, spans, drag, offset, onMove }: HandleProps): ReactEleme
   );
 }
 
-function DraggableRow({ index, spans, drag, onMove, onMeasure, children }: DraggableRowProps): ReactElement {
+// A row's content comes by context, so that a tick doesn't render every animated frame around it again.
+const Contents = createContext<Omit<RowsProps, 'onMove'> | null>(null);
+
+function RowContent({ index, handle }: { index: number; handle: ReactNode }): ReactNode {
+  const contents = use(Contents);
+  const item = contents?.items[index];
+  return item && contents.renderRow(item, index, handle);
+}
+
+const DraggableRow = memo(function DraggableRow({
+  id,
+  index,
+  spans,
+  drag,
+  onMove,
+  onMeasure,
+}: DraggableRowProps): ReactElement {
   const offset = useSharedValue(0);
   const handle = useMemo(
     () => <Handle index={index} spans={spans} drag={drag} offset={offset} onMove={onMove} />,
@@ -106,12 +132,12 @@ function DraggableRow({ index, spans, drag, onMove, onMeasure, children }: Dragg
   return (
     <Animated.View
       style={[styles.row, motion]}
-      onLayout={({ nativeEvent }) => onMeasure(nativeEvent.layout.height)}
+      onLayout={({ nativeEvent }) => onMeasure(id, nativeEvent.layout.height)}
     >
-      {children(handle)}
+      <RowContent index={index} handle={handle} />
     </Animated.View>
   );
-}
+});
 
 /** Only the handles take the gesture, so the screen still scrolls from the rest of a row. Import this lazily. */
 export function DraggableRows({ items, renderRow, onMove }: RowsProps): ReactElement {
@@ -123,21 +149,27 @@ export function DraggableRows({ items, renderRow, onMove }: RowsProps): ReactEle
   // A dropped row stays where it was let go until the list has its new order.
   useLayoutEffect(() => drag.set(null), [drag, order]);
 
+  const measure = useCallback(
+    (id: string, height: number) => setHeights((known) => ({ ...known, [id]: height })),
+    [],
+  );
+
   return (
-    <View style={styles.rows}>
-      {items.map((item, index) => (
-        <DraggableRow
-          key={item.id}
-          index={index}
-          spans={spans}
-          drag={drag}
-          onMove={onMove}
-          onMeasure={(height) => setHeights((known) => ({ ...known, [item.id]: height }))}
-        >
-          {(handle) => renderRow(item, index, handle)}
-        </DraggableRow>
-      ))}
-    </View>
+    <Contents value={{ items, renderRow }}>
+      <View style={styles.rows}>
+        {items.map(({ id }, index) => (
+          <DraggableRow
+            key={id}
+            id={id}
+            index={index}
+            spans={spans}
+            drag={drag}
+            onMove={onMove}
+            onMeasure={measure}
+          />
+        ))}
+      </View>
+    </Contents>
   );
 }
 

@@ -1,7 +1,7 @@
 import { refusalToAdd } from '@cockpit/core/rules/focus';
 import { limits } from '@cockpit/core/rules/limits';
 import type { Today } from '@cockpit/core/schemas/today';
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, Column, Composer, Icon, Notice, Tap, Text } from '@/components/ui';
@@ -75,13 +75,14 @@ function Suggestions({ today, typed, onAdded }: SuggestionsProps): ReactElement 
 
 export function QuickAdd({ today }: { today: Today }): ReactElement {
   const { t } = useTranslation();
+  const suggestedFrom = useDeferredValue(today);
   return (
     <Composer
       label={t('focus.quickAdd')}
       submitLabel={t('focus.quickAddSubmit')}
       maxLength={limits.title}
       onSubmit={(text) => addFocusItem(today, { refType: 'free', refId: null, text })}
-      below={(typed, clear) => <Suggestions today={today} typed={typed} onAdded={clear} />}
+      below={(typed, clear) => <Suggestions today={suggestedFrom} typed={typed} onAdded={clear} />}
     />
   );
 }
