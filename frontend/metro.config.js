@@ -1,4 +1,3 @@
-/* global __dirname */
 const { readFileSync } = require('node:fs');
 const { getDefaultConfig } = require('expo/metro-config');
 
