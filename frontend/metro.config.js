@@ -4,9 +4,11 @@ const { getDefaultConfig } = require('expo/metro-config');
 const config = getDefaultConfig(__dirname);
 config.resolver.assetExts.push('woff2');
 
-// Imported by our libraries but never used: 18 MB of symbol fonts, and zod's messages in other languages.
+// Imported but never used: 18 MB of symbol fonts, zod's messages in other languages, and Sentry without a DSN.
 const isUnused = (name, importer) =>
-  name === 'expo-symbols' || (/[\\/]zod[\\/]/.test(importer) && /\/locales\/index\.c?js$/.test(name));
+  name === 'expo-symbols' ||
+  (name === '@sentry/react-native' && !process.env.EXPO_PUBLIC_SENTRY_DSN) ||
+  (/[\\/]zod[\\/]/.test(importer) && /\/locales\/index\.c?js$/.test(name));
 
 config.resolver.resolveRequest = (context, name, platform) =>
   isUnused(name, context.originModulePath)
