@@ -4,7 +4,6 @@ import type { Instant } from '../rules/dates';
 import type { UserRecord } from '../schemas/accounts';
 import type { Member, TeamRecord } from '../schemas/teams';
 import type { GlobalStore, TeamStore } from '../store/stores';
-import type { SharedRead } from './sharedReads';
 
 export interface PublicContext {
   ports: Ports;
@@ -26,13 +25,14 @@ export type UserContext = PublicContext & Caller;
 export interface TeamScope {
   team: TeamRecord;
   store: TeamStore;
+  /** For queries that many reads repeat. Outside a write its rows come from memory, and must not be changed. */
+  sharedStore: TeamStore;
   global: GlobalStore;
   /** Held back until the write commits. */
   events: EventPort;
   now: Instant;
   /** When the edit was made: earlier than `now` if it waited offline. */
   editedAt: Instant;
-  sharedRead: SharedRead;
   /** The id, place in order and creation time of a new row. */
   stamp(id?: string): { id: string; seq: number; createdAt: Instant };
 }

@@ -1,13 +1,13 @@
 import type { Ports } from '../ports';
 import { teamRoom, type EventPort } from '../ports/events';
 import type { Instant } from '../rules/dates';
-import type { TableName } from '../schemas/tables';
 import type { TeamRecord } from '../schemas/teams';
 import type { Engine } from '../store/engine';
+import { outdateSharedReads, withSharedReads } from '../store/sharedReads';
 import { globalStore, teamStore } from '../store/stores';
+import type { Written } from '../store/written';
 import type { TeamScope } from './context';
 import { notFound } from './errors';
-import { readAfresh, sharedReadsOf } from './sharedReads';
 
 // Room for every row that one write can make, such as an import with its history.
 const ROWS_PER_REVISION = 100_000;
@@ -25,17 +25,18 @@ export function openTeamScope(
   { engine, secrets, events }: Ports,
   team: TeamRecord,
   { now, editedAt = now }: Pick<TeamWrite, 'now' | 'editedAt'>,
-  touched?: Set<TableName>,
+  written?: Written,
 ): TeamScope {
   let seq = team.revision * ROWS_PER_REVISION;
+  const store = teamStore(engine, team.id, written);
   return {
     team,
-    store: teamStore(engine, team.id, touched),
-    global: globalStore(engine, touched),
+    store,
+    sharedStore: written ? store : teamStore(withSharedReads(engine, team), team.id),
+    global: globalStore(engine, written),
     events,
     now,
     editedAt,
-    sharedRead: touched ? readAfresh : sharedReadsOf(engine, team),
     stamp: (id = secrets.uuid()) => ({ id, seq: seq++, createdAt: editedAt }),
   };
 }
@@ -49,26 +50,27 @@ export async function writeTeam<Result>(
   write: TeamWrite,
   work: (scope: TeamScope) => Promise<Result>,
 ): Promise<Result> {
-  const touched = new Set<TableName>();
+  const written: Written = new Map();
   const heldBack: (() => void)[] = [];
   const events: EventPort = {
     publish: (rooms, name, payload) => heldBack.push(() => ports.events.publish(rooms, name, payload)),
     disconnect: (room) => heldBack.push(() => ports.events.disconnect(room)),
   };
 
-  const { result, revision } = await ports.engine.transaction(async (engine) => {
+  const { result, team } = await ports.engine.transaction(async (engine) => {
     await write.prepare?.(engine);
     const team = await globalStore(engine).teams.increment(write.teamId, 'revision');
     if (!team) throw notFound();
-    const scope = openTeamScope({ ...ports, engine, events }, team, write, touched);
-    return { result: await work(scope), revision: team.revision };
+    const scope = openTeamScope({ ...ports, engine, events }, team, write, written);
+    return { result: await work(scope), team };
   });
 
+  outdateSharedReads(ports.engine, team, written);
   heldBack.forEach((send) => send());
-  touched.delete('receipts');
+  written.delete('receipts');
   ports.events.publish([teamRoom(write.teamId)], 'changed', {
-    revision,
-    tables: [...touched],
+    revision: team.revision,
+    tables: [...written.keys()],
     actorId: write.actorId,
   });
   return result;

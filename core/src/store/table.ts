@@ -1,6 +1,7 @@
 import { notFound } from '../api/errors';
 import type { TableName } from '../schemas/tables';
 import type { Engine, Order, Scalar, Selection, StoredRow, Where } from './engine';
+import { joinIds, type Written, type WrittenIds } from './written';
 
 export interface Query<Row> {
   where?: Where<Row>;
@@ -10,7 +11,7 @@ export interface Query<Row> {
   limit?: number;
 }
 
-const CREATION_ORDER = [['seq', 'asc']] as const;
+export const CREATION_ORDER = [['seq', 'asc']] as const;
 
 /** One table's typed rows. With a team id it can neither see nor touch another team's. */
 export class Table<Row extends { id: string }> {
@@ -18,7 +19,7 @@ export class Table<Row extends { id: string }> {
     private readonly engine: Engine,
     private readonly name: TableName,
     private readonly teamId: string | null,
-    private readonly touched?: Set<TableName>,
+    private readonly written?: Written,
   ) {}
 
   async get(id: string): Promise<Row | null> {
@@ -74,7 +75,7 @@ export class Table<Row extends { id: string }> {
 
   async insertAll(rows: readonly Row[]): Promise<void> {
     if (rows.length === 0) return;
-    this.touched?.add(this.name);
+    this.note(rows.map(({ id }) => id));
     await this.engine.insert(
       this.name,
       rows.map((row) => this.scoped(row)),
@@ -90,20 +91,25 @@ export class Table<Row extends { id: string }> {
   async updateWhere(where: Where<Row>, fields: Partial<Row>): Promise<number> {
     const defined = definedFields(fields);
     if (Object.keys(defined).length === 0) return 0;
-    return this.noteWrite(await this.engine.update(this.name, this.scoped(where), defined));
+    return this.noteMatches(where, await this.engine.update(this.name, this.scoped(where), defined));
   }
 
   /** Adds one to a column in a single step, safely across servers. */
   increment(id: string, column: keyof Row & string): Promise<Row | null> {
+    this.note([id]);
     return this.engine.increment(this.name, this.scoped({ id }), column) as Promise<Row | null>;
   }
 
   async remove(where: Where<Row>): Promise<number> {
-    return this.noteWrite(await this.engine.remove(this.name, this.scoped(where)));
+    return this.noteMatches(where, await this.engine.remove(this.name, this.scoped(where)));
   }
 
-  private noteWrite(rowCount: number): number {
-    if (rowCount > 0) this.touched?.add(this.name);
+  private note(ids: WrittenIds): void {
+    this.written?.set(this.name, joinIds(this.written.get(this.name), ids));
+  }
+
+  private noteMatches({ id }: Where<Row>, rowCount: number): number {
+    if (rowCount > 0) this.note(typeof id === 'string' ? [id] : null);
     return rowCount;
   }
 

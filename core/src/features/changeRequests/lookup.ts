@@ -25,8 +25,8 @@ export function checkUndecided(request: ChangeRequest): void {
     throw conflict('request_locked', `This request was ${request.state}, so it’s locked`);
 }
 
-export function countLeads({ store }: TeamScope): Promise<number> {
-  return store.members.count({ role: 'lead', leftAt: null });
+export async function countLeads({ store }: TeamScope): Promise<number> {
+  return (await store.members.pick(['id'], { where: { role: 'lead', leftAt: null } })).length;
 }
 
 /** Everyone's proposed and decided requests together with the caller's own drafts, newest first. */

@@ -1,32 +1,40 @@
 import type { TeamScope } from '../../api/context';
-import { dayInZone, type Day } from '../../rules/dates';
-import { withFigures } from '../../rules/sprintView';
+import { dayInZone } from '../../rules/dates';
+import { withFigures, type SprintRows } from '../../rules/sprintView';
 import type { Sprint } from '../../schemas/sprints';
 import type { SprintView } from '../../schemas/sprintView';
+import type { Task } from '../../schemas/tasks';
 import { SOONEST_FIRST } from '../../store/paging';
 
-async function buildView({ store }: TeamScope, sprint: Sprint, today: Day): Promise<SprintView> {
+// A view lasts no longer than the shared list of its tasks.
+const views = new WeakMap<Task[], SprintView>();
+
+function isMadeOf(view: SprintView, { sprint, ...shared }: SprintRows): boolean {
+  return (
+    Object.entries(shared).every(([name, rows]) => view[name as keyof typeof shared] === rows) &&
+    JSON.stringify(view.sprint) === JSON.stringify(sprint)
+  );
+}
+
+/** The same for every member, so reads share it, frozen, until its rows change or the sprint's next day. */
+export async function readSprintView({ sharedStore, now }: TeamScope, sprint: Sprint): Promise<SprintView> {
   const where = { sprintId: sprint.id };
   const rows = {
     sprint,
-    tasks: await store.tasks.list({ where }),
-    spend: await store.spend.list({ where }),
-    events: await store.events.list({
+    tasks: await sharedStore.tasks.list({ where }),
+    spend: await sharedStore.spend.list({ where }),
+    events: await sharedStore.events.list({
       where: { ...where, cancelledAt: null },
       orderBy: SOONEST_FIRST,
     }),
-    changeRequests: await store.changeRequests.list({ where }),
-    snapshot: sprint.state === 'closed' ? await store.sprintSnapshots.get(sprint.id) : null,
+    changeRequests: await sharedStore.changeRequests.list({ where }),
+    snapshot: sprint.state === 'closed' ? await sharedStore.sprintSnapshots.get(sprint.id) : null,
   };
-  return withFigures(rows, today);
-}
+  const today = dayInZone(now, sprint.timeZone);
+  const known = views.get(rows.tasks);
+  if (known?.today === today && isMadeOf(known, rows)) return known;
 
-/** The same for every member, so reads share it until the team's next write or the sprint's next day. */
-export function readSprintView(scope: TeamScope, sprint: Sprint): Promise<SprintView> {
-  const today = dayInZone(scope.now, sprint.timeZone);
-  return scope.sharedRead(
-    `${sprint.id} ${today}`,
-    () => buildView(scope, sprint, today),
-    ({ tasks, spend, burndown }) => tasks.length + spend.length + burndown.days.length,
-  );
+  const view = Object.freeze(withFigures(rows, today));
+  views.set(rows.tasks, view);
+  return view;
 }

@@ -16,14 +16,16 @@ export const todayRoutes = {
     input: z.object({ date: day.optional() }),
     output: todaySchema,
     async run(context, { date = dayInZone(context.now, context.team.timeZone) }) {
-      const projectIds = await openProjectIds(context);
-      const active = await context.store.sprints.list({
+      const shared = { ...context, store: context.sharedStore };
+      const projectIds = await openProjectIds(shared);
+      const active = await shared.store.sprints.list({
         where: { state: 'active', projectId: { in: projectIds } },
       });
       return {
-        ...(await readFocusList(context, date)),
+        ...(await readFocusList(shared, date)),
+        // Its query holds the time, so no two reads could share it.
         nextDemo: await readNextDemo(context, projectIds),
-        reviewQueue: await readReviewQueue(context, projectIds),
+        reviewQueue: await readReviewQueue(shared, projectIds),
         sprints: await Promise.all(active.map((sprint) => readSprintView(context, sprint))),
       };
     },
