@@ -2,16 +2,15 @@ import { createHash } from 'node:crypto';
 import { dispatch } from '@cockpit/core/api/dispatch';
 import { invalid } from '@cockpit/core/api/errors';
 import { route } from '@cockpit/core/api/route';
-import { uploadRoute } from '@cockpit/core/features/designs/images';
-import { requireProject } from '@cockpit/core/features/projects/lookup';
+import { readImage, uploadRoute } from '@cockpit/core/features/designs/images';
 import { imageTooLarge } from '@cockpit/core/rules/designs';
 import { limits } from '@cockpit/core/rules/limits';
-import { storedImageSchema, type Picture } from '@cockpit/core/schemas/designs';
-import { byId, nothing } from '@cockpit/core/schemas/fields';
+import { imageRequest, pictureSchema, type Picture } from '@cockpit/core/schemas/designs';
+import { nothing } from '@cockpit/core/schemas/fields';
 import { fastifyMultipart } from '@fastify/multipart';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { cookieToken } from '../services/credentials';
-import { toPicture } from '../services/images';
+import { toPicture, toSmallPicture } from '../services/images';
 import { requestEnvelope } from './api';
 import type { RouterOptions } from './options';
 
@@ -38,13 +37,10 @@ const senderCheck = route({
 const imageRoute = route({
   summary: 'An image that the team uploaded',
   access: 'member',
-  input: byId,
-  output: storedImageSchema,
-  async run(context, { id }) {
-    const image = await context.store.images.require(id);
-    if (image.projectId) await requireProject(context, image.projectId);
-    return image;
-  },
+  input: imageRequest,
+  output: pictureSchema,
+  run: (context, { id, size }) =>
+    size === 'small' ? toSmallPicture(() => readImage(context, id)) : readImage(context, id),
 });
 
 async function readUpload(request: FastifyRequest): Promise<Buffer> {
@@ -81,7 +77,7 @@ export async function uploadsRouter(app: FastifyInstance, { ports, settings }: R
       // An img element sends no header, so here the cookie counts without one.
       token: envelope.token ?? cookieToken(request.headers),
       route: 'GET /uploads/:id',
-      input: request.params,
+      input: { ...(request.query as object), ...(request.params as object) },
     });
     const { contentType, bytes } = body as Picture;
     return reply.headers(IMAGE_HEADERS).type(contentType).send(bytes);

@@ -2,19 +2,27 @@ import { ApiError, invalid, tooLarge } from '@cockpit/core/api/errors';
 import { designLimits } from '@cockpit/core/rules/designs';
 import type { Picture } from '@cockpit/core/schemas/designs';
 import { takingTurns } from '@cockpit/core/takingTurns';
+import type Sharp from 'sharp';
 import { heicToJpeg } from './heic';
 import { imageFormatOf, type ImageFormat } from './imageFormats';
 
 const JPEG_QUALITY = 90;
+// Fills a tile of the Design Room's grid on a dense screen.
+const SMALL = { shorterSide: 480, longerSide: 4096 };
 
 function tooManyPixels(): ApiError {
   const megapixels = designLimits.imagePixels / 1_000_000;
   return tooLarge(`This image is over ${megapixels} megapixels. Choose a smaller size`, 'file');
 }
 
-async function redraw(bytes: Buffer, format: ImageFormat): Promise<Picture> {
+async function loadSharp(): Promise<typeof Sharp> {
   const { default: sharp } = await import('sharp');
   sharp.cache(false);
+  return sharp;
+}
+
+async function redraw(bytes: Buffer, format: ImageFormat): Promise<Picture> {
+  const sharp = await loadSharp();
   try {
     if (format === 'heic') {
       const jpeg = await heicToJpeg(bytes, designLimits.imagePixels, JPEG_QUALITY);
@@ -42,4 +50,26 @@ export async function toPicture(bytes: Buffer): Promise<Picture> {
   const format = imageFormatOf(bytes);
   if (!format) throw invalid('file', 'This file’s format isn’t supported. Choose a PNG, JPEG or HEIC image');
   return inTurn(() => redraw(bytes, format));
+}
+
+// A queue of its own, so that a grid doesn't wait for someone's upload.
+const inTurnToShrink = takingTurns();
+
+/** A small WebP of the same proportions. The original is loaded only in its turn, since a grid asks for many. */
+export function toSmallPicture(load: () => Promise<Picture>): Promise<Picture> {
+  return inTurnToShrink(async () => {
+    const [sharp, { bytes, width, height }] = await Promise.all([loadSharp(), load()]);
+    const scale = Math.min(
+      1,
+      SMALL.shorterSide / Math.min(width, height),
+      SMALL.longerSide / Math.max(width, height),
+    );
+    const scaled = (side: number): number => Math.max(1, Math.round(side * scale));
+    const size = { width: scaled(width), height: scaled(height) };
+    const small = await sharp(bytes)
+      .resize({ ...size, fit: 'fill' })
+      .webp({ effort: 2 })
+      .toBuffer();
+    return { ...size, bytes: small, contentType: 'image/webp' };
+  });
 }

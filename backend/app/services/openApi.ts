@@ -1,7 +1,7 @@
 import { splitRouteKey } from '@cockpit/core/api/address';
 import type { Access, Route } from '@cockpit/core/api/route';
 import { routeTable } from '@cockpit/core/api/routes';
-import { uploadedImageSchema } from '@cockpit/core/schemas/designs';
+import { imageRequest, uploadedImageSchema } from '@cockpit/core/schemas/designs';
 import * as z from 'zod';
 import { version } from '../version';
 
@@ -79,7 +79,10 @@ function httpOnlyPaths(): Record<string, Record<string, object>> {
       get: {
         summary: 'An image that the team uploaded',
         description: WHO.member,
-        parameters: [{ name: 'id', in: 'path', required: true, schema: { type: 'string' } }],
+        parameters: [
+          { name: 'id', in: 'path', required: true, schema: { type: 'string' } },
+          { name: 'size', in: 'query', schema: z.toJSONSchema(imageRequest.shape.size) },
+        ],
         responses: { 200: { description: 'The image', content: { 'image/*': { schema: file } } } },
       },
     },

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { IMAGE_PATH } from '../rules/designs';
 import { limits } from '../rules/limits';
-import { id, requiredText, stamped } from './fields';
+import { byId, id, requiredText, stamped } from './fields';
 
 const UPLOAD_FIRST = 'Upload the image first, and send the imageUrl that it gets';
 
@@ -60,7 +60,18 @@ export const storedImageSchema = z.object({
   height: z.number(),
   bytes: z.custom<Uint8Array>(),
 });
-export type Picture = Pick<z.infer<typeof storedImageSchema>, 'contentType' | 'width' | 'height' | 'bytes'>;
+
+export const pictureSchema = storedImageSchema.pick({
+  contentType: true,
+  width: true,
+  height: true,
+  bytes: true,
+});
+export type Picture = z.infer<typeof pictureSchema>;
+
+export const imageRequest = byId.extend({
+  size: z.enum(['full', 'small'], 'Use full or small').default('full'),
+});
 
 export const uploadedImageSchema = z.object({ imageUrl: z.string(), width: z.number(), height: z.number() });
 export type UploadedImage = z.infer<typeof uploadedImageSchema>;

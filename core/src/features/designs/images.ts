@@ -9,6 +9,7 @@ import {
   type Picture,
   type UploadedImage,
 } from '../../schemas/designs';
+import { requireProject } from '../projects/lookup';
 
 const imageId = (imageUrl: string): string => imageUrl.slice(IMAGE_PATH.length);
 
@@ -32,6 +33,12 @@ export function uploadRoute(picture: Picture): Route {
     status: 201,
     run: (context) => storeImage(context, picture),
   });
+}
+
+export async function readImage(scope: TeamScope, id: string): Promise<Picture> {
+  const image = await scope.store.images.require(id);
+  if (image.projectId) await requireProject(scope, image.projectId);
+  return image;
 }
 
 /** Gives an upload to one design, and answers its size. */

@@ -67,7 +67,7 @@ export async function previewImport(
 ): Promise<ImportPreview> {
   const { store } = context;
   const sprint = await requireInProject(context, store.sprints, request.sprintId, 'sprintId');
-  const table = readSource(request.text, request.layout);
+  const table = await readSource(request.text, request.layout);
   const mapping = { ...table.mapping, ...request.mapping };
   const preview = { layout: table.layout, columns: describeColumns(table), mapping };
   if (mapping.title.length === 0) return { ...preview, rows: [], notes: [] };

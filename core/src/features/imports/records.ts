@@ -1,5 +1,5 @@
-// The browser build brings its own Buffer, so the same code runs on Node, in a browser and on Hermes.
-import { CsvError, parse } from 'csv-parse/browser/esm/sync';
+// The browser build brings its own Buffer and streams, so the same code runs on Node, in a browser and on Hermes.
+import { CsvError, parse, type Parser } from 'csv-parse/browser/esm';
 import { invalid } from '../../api/errors';
 import { limits } from '../../rules/limits';
 import { MAX_IMPORT_COLUMNS, TOO_MANY_ROWS } from '../../schemas/imports';
@@ -13,14 +13,17 @@ export interface SourceRecord {
 // Spreadsheets pad a file with rows of bare separators, which don't count as rows of work.
 const MAX_RECORDS = limits.importRows * 20;
 
+// A few milliseconds of parsing. It never ends between the halves of an emoji.
+const SLICE = /[^]{1,32000}[\uDC00-\uDFFF]?/g;
+
 // Blank, or only the rules and code fences that come along when text is copied from a chat or a README.
 const DECORATION = /^(?:[\s\-=_*,;|:]*|```\w*)$/;
 
 export const filledCells = ({ cells }: SourceRecord): string[] => cells.filter(Boolean);
 
-function parseInto(records: SourceRecord[], text: string, delimiter: string): void {
+function createParser(records: SourceRecord[], delimiter: string): Parser {
   let seen = 0;
-  parse(text, {
+  return parse({
     delimiter,
     record_delimiter: ['\r\n', '\n', '\r'],
     ltrim: true,
@@ -38,19 +41,34 @@ function parseInto(records: SourceRecord[], text: string, delimiter: string): vo
   });
 }
 
-/** The records up to the end of the text, or up to the place where it stops being CSV. */
-export function readRecords(
+/**
+ * The records up to the end of the text, or up to the place where it stops being CSV. A large file takes seconds,
+ * so it is read a slice at a time, and other people's requests are answered in between.
+ */
+export async function readRecords(
   text: string,
   delimiter: string,
-): { records: SourceRecord[]; isComplete: boolean } {
+): Promise<{ records: SourceRecord[]; isComplete: boolean }> {
   const records: SourceRecord[] = [];
-  try {
-    parseInto(records, text, delimiter);
-    return { records, isComplete: true };
-  } catch (error) {
-    if (error instanceof CsvError) return { records, isComplete: false };
-    throw error;
+  // The parser's browser build throws when it ends without having had any input.
+  if (!text) return { records, isComplete: true };
+  const parser = createParser(records, delimiter);
+  let failure: Error | undefined;
+  const ended = new Promise<void>((resolve) => {
+    parser.on('end', resolve).on('error', (error) => {
+      failure = error;
+      resolve();
+    });
+  });
+  for (const { 0: slice, index } of text.matchAll(SLICE)) {
+    if (index > 0) await new Promise((resolve) => setTimeout(resolve));
+    if (failure) break;
+    parser.write(slice);
   }
+  parser.resume().end();
+  await ended;
+  if (failure && !(failure instanceof CsvError)) throw failure;
+  return { records, isComplete: !failure };
 }
 
 const LIST_MARK = /^(?:[-*+•–◦▪]|\d{1,4}[.)])\s+/;

@@ -29,8 +29,8 @@ const SAMPLE = { characters: 64_000, lines: 500, records: 20 };
 const UNMAPPED: ColumnMapping = { title: [], points: [], status: [], assignee: [], key: [] };
 
 /** How well the top of the text reads as a table with this delimiter. Known headers outweigh all else. */
-function shapeWith(top: string, delimiter: string): Shape {
-  const records = readRecords(top, delimiter).records.slice(0, SAMPLE.records);
+async function shapeWith(top: string, delimiter: string): Promise<Shape> {
+  const records = (await readRecords(top, delimiter)).records.slice(0, SAMPLE.records);
   const start = Math.max(
     records.findIndex((record) => filledCells(record).length > 1),
     0,
@@ -67,11 +67,10 @@ function shapeWith(top: string, delimiter: string): Shape {
   };
 }
 
-function guessShape(text: string): Shape {
+async function guessShape(text: string): Promise<Shape> {
   const top = text.slice(0, SAMPLE.characters).split('\n', SAMPLE.lines).join('\n');
-  return DELIMITERS.map((delimiter) => shapeWith(top, delimiter)).reduce((best, shape) =>
-    shape.score > best.score ? shape : best,
-  );
+  const shapes = await Promise.all(DELIMITERS.map((delimiter) => shapeWith(top, delimiter)));
+  return shapes.reduce((best, shape) => (shape.score > best.score ? shape : best));
 }
 
 /** With no header to go by, the wordiest column holds the titles. Numbers just after it are the points. */
@@ -88,8 +87,8 @@ function mappingFromValues(records: SourceRecord[], width: number): ColumnMappin
   return { ...UNMAPPED, title: [title], points: next.length > 0 && next.every(isNumeric) ? [title + 1] : [] };
 }
 
-function readTable(text: string, { layout, delimiter, start }: Shape): SourceTable {
-  const { records: all, isComplete } = readRecords(text, delimiter);
+async function readTable(text: string, { layout, delimiter, start }: Shape): Promise<SourceTable> {
+  const { records: all, isComplete } = await readRecords(text, delimiter);
   if (!isComplete) {
     const row = (all.at(-1)?.row ?? 0) + 1;
     throw invalid('text', `Row ${row} opens a quote (") that is never closed. Close or remove it.`);
@@ -128,13 +127,13 @@ function readList(text: string): SourceTable {
 }
 
 /** Reads pasted lines or a CSV or TSV export. The layout is guessed unless it is given. */
-export function readSource(source: string, layout?: ImportLayout): SourceTable {
+export async function readSource(source: string, layout?: ImportLayout): Promise<SourceTable> {
   if (source.includes('\0'))
     throw invalid('text', 'This isn’t plain text. Save it as “CSV UTF-8” and try again.');
   const text = source.replace(/^\uFEFF/, '');
-  const guess = guessShape(text);
+  const guess = await guessShape(text);
   const shape = { ...guess, layout: layout ?? guess.layout };
-  const table = shape.layout === 'lines' ? readList(text) : readTable(text, shape);
+  const table = shape.layout === 'lines' ? readList(text) : await readTable(text, shape);
   if (table.records.length === 0)
     throw invalid('text', 'There are no tasks in this. Each task needs a line of its own.');
   if (table.records.length > limits.importRows) throw invalid('text', TOO_MANY_ROWS);
