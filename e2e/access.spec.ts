@@ -1,12 +1,11 @@
 import { SAMPLE_PASSWORD, samplePeople } from '@cockpit/core/stand-in/sample/cast';
-import type { Locator, Page } from '@playwright/test';
+import type { Locator } from '@playwright/test';
 import type { Person } from '../backend/test/support/server';
 import { formSprintingTeam } from '../backend/test/support/teams';
 import { checkScreen } from './support/checkScreen';
+import { button, field } from './support/controls';
 import { expect, test, withSampleTeam } from './support/fixtures';
 
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
-const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
 const holdsFocus = (target: Locator) =>
   target.evaluate((element) => element.contains(document.activeElement));
 
@@ -144,16 +143,71 @@ test('Today, a form, the board and a task’s sheet work with the keyboard alone
     .toBe(25);
 });
 
+test('the Tab key walks a long list in order, both ways, and leaves it at its ends', async ({
+  server,
+  open,
+}) => {
+  const { lead, project } = await formSprintingTeam(server);
+  const titles = Array.from({ length: 40 }, (_, index) => `Bug ${index + 1}.`);
+  for (const title of titles)
+    await lead.call('POST /bugs', { projectId: project.id, title, severity: 'low', steps: '' });
+  const page = await open(lead, `/project/${project.id}/qa`);
+  const row = (title: string) => page.getByRole('button', { name: title });
+  async function walk(key: string, inOrder: string[]) {
+    for (const title of inOrder) {
+      await expect(row(title)).toBeAttached();
+      await page.keyboard.press(key);
+      await expect(row(title)).toBeFocused();
+    }
+  }
+
+  await tabTo(row('Bug 40.'));
+  await walk('Tab', titles.slice(0, -1).reverse());
+  await walk('Shift+Tab', titles.slice(1));
+  await page.keyboard.press('Shift+Tab');
+  await expect(page.getByRole('radio', { name: 'Fixed and closed' })).toBeFocused();
+});
+
+test('a Lead plans and ships a release, and schedules and downloads a demo, with the keyboard alone', async ({
+  server,
+  open,
+}) => {
+  const { lead, project } = await formSprintingTeam(server);
+  const page = await open(lead, `/project/${project.id}`);
+  await activate(button(page, /^Releases/));
+  await expect(page).toHaveTitle('Releases · Ferry app · Sprint Cockpit');
+  await activate(button(page, 'Plan a release').first());
+  await expect(field(page, 'Version')).toBeFocused();
+  await page.keyboard.type('2.4');
+  await page.keyboard.press('Enter');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  for (const name of [/^2\.4/, 'Send to review', 'Ship', 'Ship anyway']) await activate(button(page, name));
+  await expect(page.getByText('Shipped 4 Mar 2027, 10:00')).toBeVisible();
+
+  await page.goto('/agenda');
+  await activate(button(page, 'Schedule a review or demo'));
+  await activate(page.getByRole('dialog').getByRole('button', { name: 'Schedule' }));
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await activate(button(page, 'Add to calendar'));
+  await expect(page.getByText('Downloaded', { exact: true })).toBeVisible();
+});
+
 test('the screens and small sheets that no other test opens pass the checks', async ({ server, open }) => {
   const maya = await (await withSampleTeam(server))('maya');
-  const { project, sprint, task, design } = await sampleLinks(maya);
+  const { project, sprint, task, design, bug, release } = await sampleLinks(maya);
   const sheets = [
     ['task-form', task.path, 'Edit task'],
     ['task-block', task.path, /block/i],
     ['select', task.path, /^Assignee/],
     ['question', task.path, 'Delete task'],
     ['pin-sheet', design.path, /^Pin a comment/],
-    ['profile-sheet', '/settings', /^Maya Okafor maya@/],
+    ['design-form', design.path, 'Edit'],
+    ['open-pin', design.path, /^Pin 2/],
+    ['bug-form', bug.path, 'Edit'],
+    ['release-edit', release.path, 'Edit release'],
+    ['event-edit', '/agenda', 'Edit Sprint 14 review'],
+    ['spend-edit', `${sprint.path}/ledger`, /SMS credits/],
+    ['profile-sheet', '/settings', /^Maya Okafor maya/],
   ] as const;
   const page = await open(maya, sprint.path);
   await expect(page.getByText(sprint.words)).toBeVisible();

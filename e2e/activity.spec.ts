@@ -35,7 +35,7 @@ test('a thread reaches a teammate live, links items, and loses or doubles nothin
     await open(member, `/project/${project.id}/thread`),
   ];
   const say = async (page: typeof lena, text: string) => {
-    await page.getByRole('textbox', { name: 'Write a message' }).fill(text);
+    await page.getByRole('textbox', { name: 'Message', exact: true }).fill(text);
     await page.getByRole('button', { name: 'Send', exact: true }).click();
   };
   await expect(lena.getByText('No messages yet')).toBeVisible();

@@ -28,7 +28,9 @@ test('a member adds, finds and moves tasks, and the Lead sees it', async ({ serv
   await page.getByRole('checkbox', { name: 'Mine' }).click();
 
   await page.getByRole('button', { name: 'Start Seat map' }).click();
+  await expect(leadPage.getByText('APP-1 · 5 points · Milo')).toBeVisible();
   await page.getByRole('button', { name: 'Undo' }).click();
+  await expect(leadPage.getByText('APP-1 · 5 points · Unassigned')).toBeVisible();
   await page.getByRole('button', { name: 'Start Seat map' }).click();
   await checkScreen(page, 'board-moved');
   await page.getByLabel('Search tasks').fill('app 1');

@@ -2,11 +2,8 @@ import { expect, test, type Browser, type Page } from '@playwright/test';
 import { launchServer, makeFolder } from '../backend/test/support/processes';
 import { PASSWORD } from '../backend/test/support/server';
 import { checkScreen } from './support/checkScreen';
+import { fill, press } from './support/controls';
 import { PHONE } from './support/fixtures';
-
-const press = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).click();
-const fill = (page: Page, name: string, text: string) =>
-  page.getByRole('textbox', { name, exact: true }).fill(text);
 
 async function signUp(browser: Browser, address: string, email: string) {
   const context = await browser.newContext({

@@ -1,5 +1,6 @@
 import { formSprintingTeam } from '../backend/test/support/teams';
 import { checkScreen } from './support/checkScreen';
+import { button, press, shown } from './support/controls';
 import { expect, test, withSampleTeam } from './support/fixtures';
 
 test('check 12: a shipped release has its date and can’t move back', async ({ server, open }) => {
@@ -73,8 +74,14 @@ test('a Lead plans a release, moves its date, ties work to it, edits its notes a
   await press('Save');
   await expect(page.getByText('12 → 19 March').last()).toBeVisible();
 
-  await press('Tie tasks');
-  await sheet.getByRole('switch', { name: /Wallet tickets/ }).click();
+  await press('Add build');
+  await expect(sheet.getByLabel('Version')).toHaveValue('2.4');
+  await press('Save build');
+  await expect(page.getByRole('button', { name: /^iOS 2\.4 \(1\)/ })).toBeVisible();
+
+  await press('Choose tasks');
+  await press('Add the 1 task that has no release');
+  await expect(sheet.getByRole('switch', { name: /Wallet tickets/ })).toBeChecked();
   await checkScreen(page, 'release-tie');
   await press('Close');
   await expect(page.getByText('• Wallet tickets')).toBeVisible();
@@ -148,4 +155,38 @@ test('a timeline of 500 releases draws only what is in view, and scrolls to its 
     await expect(page.getByText('1.500', { exact: true })).toBeVisible({ timeout: 500 });
   }).toPass({ intervals: [50] });
   expect(await cards.count()).toBeLessThan(60);
+});
+
+test('offline, the timeline, the team view and the workflow follow edits that are still unsent', async ({
+  server,
+  open,
+}) => {
+  const { lead, project, sprint } = await formSprintingTeam(server);
+  const release = await lead.call('POST /releases', {
+    projectId: project.id,
+    version: '2.4',
+    targetDate: '2027-03-12',
+  });
+  await lead.call('POST /tasks', { sprintId: sprint.id, releaseId: release.id, title: 'Refunds', points: 5 });
+  const page = await open(lead, `/project/${project.id}`);
+  async function visit(name: string | RegExp, words: string) {
+    await press(page, name);
+    await expect(shown(page, words)).toBeVisible();
+    await press(page, 'Back');
+  }
+  await visit('Team', '1 task · 0 of 5 points done');
+  await press(page, /^Releases/);
+  await visit(/^2\.4/, 'To do · 5 points');
+  await press(page, 'Back');
+
+  await page.context().setOffline(true);
+  await press(page, 'Start Refunds');
+  await press(page, 'Finish Refunds');
+  await visit('Team', '1 task · 5 of 5 points done');
+  await press(page, /^Releases/);
+  await press(page, /^2\.4.*5 of 5 points done/);
+  await press(page, 'Send to review');
+  await press(page, 'Back');
+  await press(page, 'Back');
+  await expect(button(page, /^Releases.*Waiting to send/)).toBeVisible();
 });

@@ -1,11 +1,8 @@
-import type { Page } from '@playwright/test';
 import { iosBuild, proposeRequest } from '../backend/test/support/reviews';
 import { formSprintingTeam } from '../backend/test/support/teams';
 import { checkScreen } from './support/checkScreen';
+import { button, field } from './support/controls';
 import { expect, test, withSampleTeam } from './support/fixtures';
-
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
-const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
 
 test('check 4: approving +3 locks the request, raises the total and reaches a Member’s Updates', async ({
   server,

@@ -2,11 +2,8 @@ import type { Page } from '@playwright/test';
 import { addDesign, twoColours } from '../backend/test/support/pictures';
 import { formTeam } from '../backend/test/support/teams';
 import { checkScreen } from './support/checkScreen';
+import { button, field, shown } from './support/controls';
 import { DESKTOP, expect, test, withSampleTeam } from './support/fixtures';
-
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
-const box = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
-const shown = (page: Page, text: string | RegExp) => page.getByText(text).filter({ visible: true });
 
 async function chooseFile(page: Page, source: string, name: string, buffer: Buffer) {
   const chooser = page.waitForEvent('filechooser');
@@ -29,10 +26,10 @@ test('check 7: a failed step prefills a bug, and the failed run shows in Activit
   await expect(shown(page, 'No open bugs')).toBeVisible();
   await page.getByRole('tab', { name: 'Test cases' }).click();
   await button(page, 'New test case').click();
-  await box(page, 'Title').fill('Boarding');
+  await field(page, 'Title').fill('Boarding');
   await button(page, 'Save test case').click();
   await expect(shown(page, 'Add at least one step')).toBeVisible();
-  await box(page, 'Steps').fill('1. Buy a ticket\n\n2. Open it offline\n3. Scan it');
+  await field(page, 'Steps').fill('1. Buy a ticket\n\n2. Open it offline\n3. Scan it');
   await checkScreen(page, 'test-case-sheet');
   await button(page, 'Save test case').click();
   await page.getByRole('button', { name: /Boarding.*3 steps$/ }).click();
@@ -44,8 +41,8 @@ test('check 7: a failed step prefills a bug, and the failed run shows in Activit
   await expect(shown(page, 'Step 3 of 3')).toBeVisible();
   await checkScreen(page, 'test-run');
   await button(page, 'Log bug').click();
-  await expect(box(page, 'Title')).toHaveValue('Boarding, step 2: Open it offline');
-  await expect(box(page, 'Steps to reproduce')).toHaveValue('1. Buy a ticket\n2. Open it offline');
+  await expect(field(page, 'Title')).toHaveValue('Boarding, step 2: Open it offline');
+  await expect(field(page, 'Steps to reproduce')).toHaveValue('1. Buy a ticket\n2. Open it offline');
   await checkScreen(page, 'bug-sheet');
   await button(page, 'Save bug').click();
   await expect
@@ -69,7 +66,7 @@ test('check 8: a pin appears on the same spot for a teammate on a wider screen',
   await button(phone, 'Pin a comment on the mockup').click({
     position: { x: width * 0.25, y: height * 0.7 },
   });
-  await box(phone, 'Comment').fill('This corner is too tight');
+  await field(phone, 'Comment').fill('This corner is too tight');
   await button(phone, 'Add pin').click();
 
   for (const page of [phone, desktop]) {
@@ -94,7 +91,7 @@ test('an upload waits offline, outlives a restart, and a refusal names its cause
   await chooseFile(page, 'Files', 'huge.png', Buffer.alloc(20 * 1024 * 1024 + 1));
   await expect(shown(page, /over 20 MB/)).toBeVisible();
   await chooseFile(page, 'Files', 'Notes.png', Buffer.from('not an image'));
-  await expect(box(page, 'Title')).toHaveValue('Notes');
+  await expect(field(page, 'Title')).toHaveValue('Notes');
   await checkScreen(page, 'design-sheet');
   await button(page, 'Upload').click();
   await expect(shown(page, /format isn’t supported/).first()).toBeVisible();
@@ -103,7 +100,7 @@ test('an upload waits offline, outlives a restart, and a refusal names its cause
   await page.route('**/api/**', (request) => request.abort());
   await button(page, 'New design').click();
   await chooseFile(page, 'Photo library', 'Checkout.png', await twoColours().png().toBuffer());
-  await expect(box(page, 'Title')).toHaveValue('Checkout');
+  await expect(field(page, 'Title')).toHaveValue('Checkout');
   await button(page, 'Upload').click();
   await expect(shown(page, 'Uploads when you’re back online')).toBeVisible();
   await checkScreen(page, 'upload-waiting');
@@ -149,9 +146,9 @@ test('a run, its bug and two saves of a doc wait while no write gets through', a
   await expect(button(runs, 'Save bug')).toBeHidden();
   for (const text of ['Second', 'Third']) {
     await button(docs, 'Edit').click();
-    await box(docs, 'Text').fill(text);
+    await field(docs, 'Text').fill(text);
     await button(docs, 'Save').click();
-    await expect(box(docs, 'Text')).toBeHidden();
+    await expect(field(docs, 'Text')).toBeHidden();
     await expect(shown(docs, text)).toBeVisible();
   }
 
@@ -177,7 +174,7 @@ test('the demo answers an upload with its bundled mockup', async ({ open }) => {
   await page.getByRole('button', { name: /Design Room/ }).click();
   await button(page, 'New design').click();
   await chooseFile(page, 'Files', 'Checkout.png', await twoColours().png().toBuffer());
-  await expect(box(page, 'Title')).toHaveValue('Checkout');
+  await expect(field(page, 'Title')).toHaveValue('Checkout');
   await button(page, 'Upload').click();
   await expectLoaded(page, 'Checkout');
 });
@@ -186,16 +183,16 @@ test('a doc keeps a draft on leaving, and both texts on a conflict', async ({ se
   const { lead, member, project } = await formTeam(server);
   const page = await open(member, `/project/${project.id}/docs`);
   await button(page, 'Write one').click();
-  await box(page, 'Title').fill('Refunds');
+  await field(page, 'Title').fill('Refunds');
   await page.getByRole('radio', { name: 'Decision' }).click();
   await page.getByLabel('Decided on').fill('2027-03-03');
-  await box(page, 'Text').fill('To the card');
+  await field(page, 'Text').fill('To the card');
   await checkScreen(page, 'doc-editor');
   await button(page, 'Save').click();
   await expect(shown(page, 'Decided 3 Mar')).toBeVisible();
 
   await button(page, 'Edit').click();
-  await box(page, 'Text').fill('To the card, within a day');
+  await field(page, 'Text').fill('To the card, within a day');
   await button(page, 'Back').click();
   await expect(button(page, 'Continue writing')).toBeVisible();
   const [doc] = (await lead.call('GET /docs', { projectId: project.id })).items;
@@ -203,7 +200,7 @@ test('a doc keeps a draft on leaving, and both texts on a conflict', async ({ se
 
   await page.reload();
   await button(page, 'Continue writing').click();
-  await expect(box(page, 'Text')).toHaveValue('To the card, within a day');
+  await expect(field(page, 'Text')).toHaveValue('To the card, within a day');
   await button(page, 'Save').click();
   await expect(shown(page, /both were kept/)).toBeVisible();
   await expect(shown(page, 'As a voucher')).toBeVisible();

@@ -3,9 +3,9 @@ import type { Page } from '@playwright/test';
 import { PASSWORD } from '../backend/test/support/server';
 import { formTeam } from '../backend/test/support/teams';
 import { checkScreen } from './support/checkScreen';
+import { press } from './support/controls';
 import { expect, test } from './support/fixtures';
 
-const press = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true }).click();
 const stored = (page: Page) => page.evaluate(() => JSON.stringify(localStorage));
 
 test('a Lead promotes and removes a member, whose device drops the team', async ({ server, open }) => {
@@ -71,10 +71,7 @@ test('signing out offline asks about unsent edits, wipes the device and revokes 
   await expect(page.getByText('Milo (you)')).toBeVisible();
   // The service worker is off in these tests, so only the API is cut, and the app's own files still load.
   await page.route('**/api/**', (route) => route.abort());
-  await page
-    .getByRole('button', { name: /milo@example.com/ })
-    .first()
-    .click();
+  await page.getByRole('button', { name: 'milo@example.com' }).first().click();
   await page.getByLabel('Your name').fill('Milo Reyes');
   await press(page, 'Save');
   await press(page, 'Sign out');

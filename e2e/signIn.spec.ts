@@ -2,13 +2,12 @@ import type { Page } from '@playwright/test';
 import { openIdentityProvider } from '../backend/test/support/identityProvider';
 import { openMailbox, otherCode } from '../backend/test/support/mailbox';
 import { PASSWORD } from '../backend/test/support/server';
+import { plantAccount } from '../backend/test/support/signIn';
 import { formTeam } from '../backend/test/support/teams';
 import { checkScreen } from './support/checkScreen';
+import { field, fill, press } from './support/controls';
 import { expect, test } from './support/fixtures';
 
-const press = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).click();
-const fill = (page: Page, name: string, text: string) =>
-  page.getByRole('textbox', { name, exact: true }).fill(text);
 const title = (page: Page, name: string) => page.getByRole('heading', { name, level: 1 });
 
 async function signInWithPassword(page: Page, email: string, password = PASSWORD) {
@@ -21,6 +20,9 @@ test('check 1: a new address signs in, creates a team and sees Today’s empty s
   const page = await open(null);
   await expect(page.getByRole('button', { name: 'Google sign-in isn’t set up' })).toBeVisible();
   await checkScreen(page, 'sign-in');
+  await page.getByRole('tab', { name: 'Magic code' }).click();
+  await checkScreen(page, 'magic-code');
+  await page.getByRole('tab', { name: 'Password' }).click();
   await signInWithPassword(page, ' Ada.King@Example.com ');
 
   await expect(title(page, 'Create or join a team')).toBeVisible();
@@ -70,6 +72,26 @@ test('an invite link leads through sign-in into the team', async ({ server, open
   await press(page, 'Join team');
   await expect(title(page, 'Today')).toBeVisible();
   expect((await lead.call('GET /members')).items.at(-1)!.displayName).toBe('Nora Quist');
+});
+
+test('a link waits for someone with no team, through reloads, until they have joined', async ({
+  server,
+  open,
+}) => {
+  const { team, project } = await formTeam(server);
+  const path = `/project/${project.id}`;
+  const signedOut = await open(null, path);
+  await signInWithPassword(signedOut, 'nora@example.com');
+  const signedIn = await open(await server.signIn('omar@example.com'), path);
+
+  for (const page of [signedOut, signedIn]) {
+    await expect(page).toHaveURL(/team-setup\?next=/);
+    await page.reload();
+    await page.getByRole('tab', { name: 'Join' }).click();
+    await fill(page, 'Invite code', team.inviteCode!);
+    await press(page, 'Join team');
+    await expect(title(page, project.name)).toBeVisible();
+  }
 });
 
 test('the demo runs with no server, and its stand-in can time out or answer 401', async ({ open }) => {
@@ -123,12 +145,34 @@ withServices(
 
     await press(page, 'Forgot your password?');
     await fill(page, 'E-mail', email);
+    await checkScreen(page, 'forgotten-password');
     await press(page, 'Send a code');
     await fill(page, 'New password', 'a brand new password');
     await fill(page, 'Code', mailbox.codeFor(email));
+    await checkScreen(page, 'new-password');
     await press(page, 'Save and sign in');
     await expect(title(page, 'Create or join a team')).toBeVisible();
     await server.signIn(email, 'a brand new password');
+  },
+);
+
+withServices(
+  'an account from before mail was set up proves its address',
+  async ({ server, open, mailbox }) => {
+    const email = 'ada@example.com';
+    const ada = await plantAccount(server, email);
+    await ada.call('POST /teams', { name: 'Harbour', timeZone: 'UTC' });
+    const page = await open(ada, '/settings');
+
+    await press(page, /^Confirm your address/);
+    await expect(field(page, 'Code')).toBeVisible();
+    await fill(page, 'Code', otherCode(mailbox.codeFor(email)));
+    await press(page, 'Confirm');
+    await expect(page.getByText('Wrong code')).toBeVisible();
+    await checkScreen(page, 'prove-address');
+    await fill(page, 'Code', mailbox.codeFor(email));
+    await press(page, 'Confirm');
+    await expect(page.getByText('Confirm your address')).toHaveCount(0);
   },
 );
 

@@ -1,10 +1,8 @@
 import type { Page } from '@playwright/test';
 import type { TestServer } from '../backend/test/support/server';
 import { checkScreen } from './support/checkScreen';
+import { button, shown } from './support/controls';
 import { expect, test, withSampleTeam } from './support/fixtures';
-
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
-const text = (page: Page, words: string | RegExp) => page.getByText(words).filter({ visible: true });
 
 async function newLead(server: TestServer) {
   const lead = await server.signIn('lena@example.com');
@@ -48,7 +46,7 @@ test('a new Lead runs two whole sprints, with a carry-over', async ({ server, op
   await page.getByRole('dialog').getByRole('button', { name: 'Close sprint' }).click();
   await expect(page.getByRole('heading', { name: 'Carried over' })).toBeVisible();
   await button(page, /^Sprint 2/).click();
-  await expect(text(page, 'There is room for 4 more points.')).toBeVisible();
+  await expect(shown(page, 'There is room for 4 more points.')).toBeVisible();
   await button(page, 'Commit to 8').click();
   await button(page, 'Start sprint').click();
   await button(page, 'Start Refunds').click();
@@ -88,7 +86,7 @@ test('a project, its sprint and a task are made offline, and the start shows as 
   await button(page, 'Start sprint').click();
   await expect(page.getByRole('textbox', { name: 'Sprint name' })).toHaveValue('Sprint 1');
   await button(page, 'Start sprint').click();
-  await expect(text(page, 'Sprint 1 starts once the server confirms it.')).toBeVisible();
+  await expect(shown(page, 'Sprint 1 starts once the server confirms it.')).toBeVisible();
   await quickAdd(page, 'Seat map', 3);
   await button(page, /^Seat map/).click();
   await page.getByRole('radio', { name: '5', exact: true }).click();
@@ -96,7 +94,7 @@ test('a project, its sprint and a task are made offline, and the start shows as 
   expect((await lead.call('GET /projects')).items).toEqual([]);
 
   await page.context().unroute('**/api/**');
-  await expect(text(page, 'FA-1 · 5 points').first()).toBeVisible({ timeout: 45_000 });
+  await expect(shown(page, 'FA-1 · 5 points').first()).toBeVisible({ timeout: 45_000 });
   await expect.poll(async () => (await lead.call('GET /today')).sprints[0]?.burndown.remaining).toBe(15);
 });
 
@@ -105,7 +103,7 @@ test('a Lead edits a sprint and deletes another, then deletes and restores the p
   open,
 }) => {
   const page = await open(await (await withSampleTeam(server))('maya'), '/projects');
-  await expect(text(page, /18 of \d+ points done/)).toBeVisible();
+  await expect(shown(page, /18 of \d+ points done/)).toBeVisible();
   await checkScreen(page, 'projects');
   await button(page, /Ferry app/).click();
   await expect(button(page, /^Sprint 13/)).toBeVisible();
@@ -116,14 +114,14 @@ test('a Lead edits a sprint and deletes another, then deletes and restores the p
   await button(page, 'Add days off').click();
   await page.getByRole('checkbox', { name: /5 Mar/ }).click();
   await button(page, 'Save sprint').click();
-  await expect(text(page, 'Saved Sprint 14')).toBeVisible();
+  await expect(shown(page, 'Saved Sprint 14')).toBeVisible();
   await checkScreen(page, 'sprint-editor');
   await button(page, 'Back').click();
-  await expect(text(page, '42 committed').first()).toBeVisible();
+  await expect(shown(page, '42 committed').first()).toBeVisible();
 
   await button(page, /^Sprint 12/).click();
   await button(page, 'Delete sprint').click();
-  await expect(text(page, /This deletes its chart, 6 tasks/)).toBeVisible();
+  await expect(shown(page, /This deletes its chart, 6 tasks/)).toBeVisible();
   await button(page, 'Delete').click();
   await expect(button(page, /^Sprint 13/)).toBeVisible();
   await expect(button(page, /^Sprint 12/)).toBeHidden();
@@ -141,10 +139,10 @@ test('planning, a closed sprint, the board and the team view read well', async (
   const { items } = await maya.call('GET /sprints');
   const path = (name: string) => `/sprint/${items.find((sprint) => sprint.name === name)!.id}`;
   const page = await open(maya, path('Sprint 15'));
-  await expect(text(page, '40 points · 11 working days')).toBeVisible();
+  await expect(shown(page, '40 points · 11 working days')).toBeVisible();
   await checkScreen(page, 'planning');
   await page.goto(path('Sprint 12'));
-  await expect(text(page, 'Book a return trip in one go')).toBeVisible();
+  await expect(shown(page, 'Book a return trip in one go')).toBeVisible();
   await checkScreen(page, 'closed-sprint');
   await page.goto(`${path('Sprint 14')}/board`);
   await page.getByRole('tab', { name: /^Doing/ }).click();
@@ -153,6 +151,6 @@ test('planning, a closed sprint, the board and the team view read well', async (
   await expect(button(page, 'Unblock')).toBeVisible();
   await checkScreen(page, 'task');
   await page.goto('/team-work');
-  await expect(text(page, 'Publish the delay feed')).toBeVisible();
+  await expect(shown(page, 'Publish the delay feed')).toBeVisible();
   await checkScreen(page, 'team-view');
 });

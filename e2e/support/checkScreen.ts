@@ -27,6 +27,12 @@ function layoutFaults() {
     if (element.matches(CONTROLS) && !isInSentence && Math.min(width, height) < 43.5) {
       faults.push(`"${name}" is a ${Math.round(width)}×${Math.round(height)} target`);
     }
+    if (
+      element.matches(CONTROLS) &&
+      element.tabIndex < 0 &&
+      !element.matches(':disabled, [aria-disabled=true]')
+    )
+      faults.push(`"${name}" is out of the keyboard’s reach`);
     if (!isInSentence && (left < -1 || right > innerWidth + 1) && !scrollsSideways(element))
       faults.push(`"${name}" runs off the screen`);
   }
@@ -45,8 +51,9 @@ function fullHeight() {
 }
 
 /**
- * Checks what the page shows now: no axe violation and, at 320, 390 and 1280 wide, 44 point targets and nothing
- * off the edge. With SHOTS set to a folder, it saves a full-length picture at each width.
+ * Checks what the page shows now: no axe violation and, at 320, 390 and 1280 wide, 44 point targets that the
+ * keyboard reaches, and nothing off the edge.
+ * With SHOTS set to a folder, it saves a full-length picture at each width.
  */
 export async function checkScreen(page: Page, name: string) {
   const original = page.viewportSize() ?? PHONE;

@@ -2,10 +2,11 @@ import { created, removed, updated, type RowChange } from '@cockpit/core/offline
 import { nextStatus } from '@cockpit/core/rules/board';
 import { taskTransition } from '@cockpit/core/rules/tasks';
 import type { Sprint } from '@cockpit/core/schemas/sprints';
-import type { Task, TaskChanges } from '@cockpit/core/schemas/tasks';
+import type { Task, TaskChanges, TaskStatus } from '@cockpit/core/schemas/tasks';
 import { confirmDelete } from '@/lib/confirmations';
 import { queueEdit, saveEdit, unsentStamp, type EditDetails } from '@/lib/edits';
 import { t } from '@/lib/i18n';
+import { currentWorkspace } from '@/store/account';
 import { currentMoment } from '@/store/clock';
 import { offerUndo, showSnack } from '@/store/snackbar';
 
@@ -51,15 +52,25 @@ export function queueTaskChange(task: Task, changes: TaskChanges, timeZone: stri
   queueEdit('PATCH /tasks/:id', { id: task.id, ...changes }, detailsOf(task, changes, timeZone));
 }
 
+/** Whoever starts a task that nobody has takes it. */
+export function statusChange(task: Task, status: TaskStatus): TaskChanges {
+  const isTaken = task.status === 'todo' && status === 'doing' && task.assigneeId === null;
+  return isTaken ? { status, assigneeId: currentWorkspace().userId } : { status };
+}
+
 /** Reopening has no Undo, because finishing again would count on today and not on the first date. */
 export function advanceTask(task: Task, timeZone: string): void {
   const { status, blockedReason, title } = task;
-  const next = nextStatus[status];
-  queueTaskChange(task, { status: next }, timeZone);
-  const back = blockedReason ? { status, blockedReason } : { status };
-  const message = t(`tasks.advanced.${status}`, { title });
+  const changes = statusChange(task, nextStatus[status]);
+  queueTaskChange(task, changes, timeZone);
+  const back = {
+    status,
+    ...(blockedReason && { blockedReason }),
+    ...(changes.assigneeId && { assigneeId: null }),
+  };
+  const message = t(changes.assigneeId ? 'tasks.taken' : `tasks.advanced.${status}`, { title });
   if (status === 'done') showSnack({ message });
-  else offerUndo(message, () => queueTaskChange({ ...task, status: next }, back, timeZone));
+  else offerUndo(message, () => queueTaskChange({ ...task, ...changes }, back, timeZone));
 }
 
 /** Asks first, and answers whether it went ahead. */

@@ -23,7 +23,7 @@ describe('the rail', () => {
     [[0], [5], 'today heading release heading release'],
     [[-2], [5], 'heading release today heading release'],
     [[], [-2, 5], 'heading none heading release today release'],
-    [[-2], [], 'heading release heading none today'],
+    [[-2], [], 'heading release today heading none'],
   ])('marks today among reviews due in %j days and plans due in %j', (inReview, planned, kinds) => {
     const rows = [
       ...groupRows('shipped', pageOf([])),

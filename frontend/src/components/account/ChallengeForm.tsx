@@ -11,6 +11,7 @@ import { useEditForm } from '@/hooks/useEditForm';
 import type { PendingSignIn, SignIn } from '@/hooks/useSignIn';
 import { showSnack } from '@/store/snackbar';
 import { CodeField, PasswordField } from './SecretFields';
+import { wrappable } from './wrappable';
 
 const unasked = z.string().transform(() => undefined);
 
@@ -45,7 +46,10 @@ export function ChallengeForm({
       {email && (
         <>
           {purpose === 'newAccount' && <Notice icon="person-add" text={t('account.newAddress')} />}
-          <Notice icon="mail" text={t(`account.codeSent.${signIn.ways?.codes ?? 'mail'}`, { email })} />
+          <Notice
+            icon="mail"
+            text={t(`account.codeSent.${signIn.ways?.codes ?? 'mail'}`, { email: wrappable(email) })}
+          />
           <CodeField
             form={form}
             name="code"

@@ -16,11 +16,26 @@ function SendToSignIn({ thenReturn }: { thenReturn: boolean }): ReactElement {
   return <Redirect href={{ pathname: links.signIn, params: next ? { next } : {} }} />;
 }
 
+/** Someone with no team yet is sent to find one, and comes back to this link afterwards. */
+function NoteOpenedLink(): null {
+  const [opened] = useState(useUnstableGlobalHref());
+  useEffect(() => {
+    if (opened !== links.today && !opened.startsWith(links.teamSetup) && !opened.startsWith(links.signIn))
+      useAccount.setState({ returnTo: opened });
+  }, [opened]);
+  return null;
+}
+
 /** Shows its children to someone who is signed in. Anyone else signs in first, and then comes back here. */
 export function SignInGate({ children }: { children: ReactNode }): ReactElement {
   const workspace = use(WorkspaceContext);
   const hasExpired = useAccount((account) => account.hasExpired);
   const [cameSignedOut] = useState(!workspace);
   if (!workspace) return <SendToSignIn thenReturn={cameSignedOut || hasExpired} />;
-  return <Fragment key={workspace.userId}>{children}</Fragment>;
+  return (
+    <Fragment key={workspace.userId}>
+      <NoteOpenedLink />
+      {children}
+    </Fragment>
+  );
 }

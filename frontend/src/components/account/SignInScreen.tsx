@@ -1,9 +1,10 @@
-import { Redirect, useLocalSearchParams } from 'expo-router';
-import { useEffect, useState, type ReactElement } from 'react';
+import { Redirect } from 'expo-router';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, Column, Divider, ListRow, Notice } from '@/components/ui';
 import { useAction } from '@/hooks/useAction';
+import { useLinkFromAddress } from '@/hooks/useLinkFromAddress';
 import { useSignIn } from '@/hooks/useSignIn';
 import { links } from '@/lib/links';
 import { beginDemo } from '@/lib/session';
@@ -55,14 +56,6 @@ function SignInSteps({
       </Column>
     </>
   );
-}
-
-/** Takes up the link in the page's address, if it is a path of this app and not the address of another site. */
-function useLinkFromAddress(): void {
-  const { next } = useLocalSearchParams<{ next?: string }>();
-  useEffect(() => {
-    if (typeof next === 'string' && /^\/[a-z]/.test(next)) useAccount.setState({ returnTo: next });
-  }, [next]);
 }
 
 export function SignInScreen(): ReactElement {

@@ -3,13 +3,13 @@ import type { Build } from '@cockpit/core/schemas/builds';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, ListRow, PagedList, Screen, Segments } from '@/components/ui';
+import { RoomScreen } from '@/components/rooms/RoomScreen';
+import { EmptyState, ListRow, PagedList, Segments } from '@/components/ui';
 import { useBuilds } from '@/hooks/useBuilds';
 import { useMembers } from '@/hooks/useMembers';
-import { useProject } from '@/hooks/useProjects';
 import { useIsUnsent } from '@/hooks/useUnsentEdits';
 import { formatAgo } from '@/lib/format';
-import { itemLink, openItem } from '@/lib/links';
+import { openItem } from '@/lib/links';
 import { useClock } from '@/store/clock';
 import { AddBuildSheet } from './AddBuildSheet';
 import { buildBadges, platformIcons, platformOptions, statusTones } from './badges';
@@ -37,19 +37,17 @@ function BuildRow({ build }: { build: Build }): ReactElement {
 export function BuildCenterScreen(): ReactElement {
   const { t } = useTranslation();
   const { id: projectId } = useLocalSearchParams<{ id: string }>();
-  const project = useProject(projectId);
+
   const [platform, setPlatform] = useState<Build['platform']>();
   const [isAdding, setAdding] = useState(false);
   const read = useBuilds(projectId, platform);
   const add = (): void => setAdding(true);
 
   return (
-    <Screen
-      fixed
+    <RoomScreen
+      projectId={projectId}
       title={t('builds.title')}
-      subtitle={project?.name}
-      parent={itemLink('project', projectId)}
-      actions={[project && { icon: 'add', label: t('builds.add'), onPress: add }]}
+      add={{ title: t('builds.add'), onPress: add }}
     >
       <Segments
         label={t('builds.form.platform')}
@@ -60,6 +58,7 @@ export function BuildCenterScreen(): ReactElement {
       <PagedList
         key={platform}
         read={read}
+        perRow={1}
         renderRow={(build) => <BuildRow build={build} />}
         empty={
           <EmptyState
@@ -77,6 +76,6 @@ export function BuildCenterScreen(): ReactElement {
           onClose={() => setAdding(false)}
         />
       )}
-    </Screen>
+    </RoomScreen>
   );
 }

@@ -5,7 +5,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 import { OptionSheet, useMemberOptions } from '@/components/form';
-import { Badge, Button, Card, Loaded, Row, Screen, Section, Text } from '@/components/ui';
+import { UnsentBadge } from '@/components/offline/UnsentBadge';
+import { Badge, Button, Card, Column, Loaded, Row, Screen, Section, SideBySide, Text } from '@/components/ui';
 import { deleteBuild, handBuildTo, useBuild } from '@/hooks/useBuilds';
 import { useMe } from '@/hooks/useMe';
 import { useMembers } from '@/hooks/useMembers';
@@ -36,7 +37,7 @@ function Artifact({ build }: { build: Build }): ReactElement {
         {buildBadges(build).map((badge) => (
           <Badge key={badge.text} {...badge} />
         ))}
-        {isUnsent && <Badge tone="muted" icon="time-outline" text={t('common.pending')} />}
+        {isUnsent && <UnsentBadge />}
       </Row>
       <Text variant="large" color={build.artifactNote ? 'white' : 'muted'} selectable>
         {build.artifactNote || t('builds.noArtifact')}
@@ -143,6 +144,7 @@ export function BuildScreen(): ReactElement {
 
   return (
     <Screen
+      wide
       title={read.data ? buildLabel(read.data) : t('builds.one')}
       subtitle={project?.name}
       parent={parent}
@@ -150,18 +152,20 @@ export function BuildScreen(): ReactElement {
     >
       <Loaded read={read}>
         {(build) => (
-          <>
+          <SideBySide>
             <Artifact build={build} />
-            <Review build={build} />
-            {isLead && (
-              <Button
-                look="danger"
-                icon="trash"
-                title={t('builds.delete.action')}
-                onPress={() => askToDelete(build)}
-              />
-            )}
-          </>
+            <Column gap="xl">
+              <Review build={build} />
+              {isLead && (
+                <Button
+                  look="danger"
+                  icon="trash"
+                  title={t('builds.delete.action')}
+                  onPress={() => askToDelete(build)}
+                />
+              )}
+            </Column>
+          </SideBySide>
         )}
       </Loaded>
     </Screen>

@@ -3,6 +3,7 @@ import type { ChangeRequest } from '@cockpit/core/schemas/changeRequests';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { UnsentBadge } from '@/components/offline/UnsentBadge';
 import { ReleasePicker } from '@/components/releases/ReleasePicker';
 import {
   Avatar,
@@ -50,7 +51,7 @@ function Proposal({ request }: { request: ChangeRequest }): ReactElement {
     <Card>
       <Row wrap>
         <Badge {...stateLooks[request.state]} text={t(`changeRequests.states.${request.state}`)} />
-        {isUnsent && <Badge tone="muted" icon="time-outline" text={t('common.pending')} />}
+        {isUnsent && <UnsentBadge />}
       </Row>
       <Text variant="heading" level={2} selectable>
         {request.title}

@@ -2,13 +2,13 @@ import type { ChangeRequest, ChangeRequestState } from '@cockpit/core/schemas/ch
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, ListRow, PagedList, Screen, Segments } from '@/components/ui';
+import { RoomScreen } from '@/components/rooms/RoomScreen';
+import { EmptyState, ListRow, PagedList, Segments } from '@/components/ui';
 import { useChangeRequests, usePendingDecision } from '@/hooks/useChangeRequests';
 import { useMembers } from '@/hooks/useMembers';
-import { useProject } from '@/hooks/useProjects';
 import { useIsUnsent } from '@/hooks/useUnsentEdits';
 import { formatAgo } from '@/lib/format';
-import { itemLink, openItem } from '@/lib/links';
+import { openItem } from '@/lib/links';
 import { useClock } from '@/store/clock';
 import { pointsBadge, stateLooks } from './badges';
 import { RequestEditorSheet } from './RequestEditorSheet';
@@ -37,19 +37,17 @@ function RequestRow({ request }: { request: ChangeRequest }): ReactElement {
 export function ChangeRequestsScreen(): ReactElement {
   const { t } = useTranslation();
   const { id: projectId } = useLocalSearchParams<{ id: string }>();
-  const project = useProject(projectId);
+
   const [state, setState] = useState<ChangeRequestState>('proposed');
   const [isDrafting, setDrafting] = useState(false);
   const read = useChangeRequests(projectId, state);
   const startDraft = (): void => setDrafting(true);
 
   return (
-    <Screen
-      fixed
+    <RoomScreen
+      projectId={projectId}
       title={t('changeRequests.title')}
-      subtitle={project?.name}
-      parent={itemLink('project', projectId)}
-      actions={[project && { icon: 'add', label: t('changeRequests.new'), onPress: startDraft }]}
+      add={{ title: t('changeRequests.new'), onPress: startDraft }}
     >
       <Segments
         label={t('changeRequests.filter')}
@@ -60,6 +58,7 @@ export function ChangeRequestsScreen(): ReactElement {
       <PagedList
         key={state}
         read={read}
+        perRow={1}
         renderRow={(request) => <RequestRow request={request} />}
         empty={
           <EmptyState
@@ -73,6 +72,6 @@ export function ChangeRequestsScreen(): ReactElement {
       {isDrafting && (
         <RequestEditorSheet projectId={projectId} onCreated={setState} onClose={() => setDrafting(false)} />
       )}
-    </Screen>
+    </RoomScreen>
   );
 }

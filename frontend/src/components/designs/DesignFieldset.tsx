@@ -3,7 +3,7 @@ import type { DesignFields } from '@cockpit/core/schemas/designs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SelectField, TextField, type Bound } from '@/components/form';
-import { ReleaseField } from '@/components/rooms/ReleaseField';
+import { ReleaseField } from '@/components/releases/ReleaseField';
 import { useRead } from '@/hooks/useRead';
 
 interface DesignFieldsetProps {

@@ -6,7 +6,6 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { RoomScreen } from '@/components/rooms/RoomScreen';
 import { Card, Column, EmptyState, PagedList, Text } from '@/components/ui';
-import { useIsWide } from '@/hooks/useIsWide';
 import { usePagedRead } from '@/hooks/usePagedRead';
 import { useWorkspace } from '@/hooks/useWorkspace';
 import { openItem } from '@/lib/links';
@@ -19,19 +18,21 @@ import { UploadCard } from './UploadCard';
 function DesignTile({ design }: { design: DesignItem }): ReactElement {
   const { t } = useTranslation();
   return (
-    <View style={styles.cell}>
-      <Card style={styles.tile} label={design.title} onPress={() => openItem('design', design.id)}>
-        <View style={styles.picture}>
-          <Mockup imageUrl={design.imageUrl} accessibilityLabel={design.title} contentFit="cover" />
-        </View>
-        <Column gap="none" style={styles.caption}>
-          <Text variant="label" numberOfLines={1}>
-            {design.title}
-          </Text>
-          <Text variant="meta">{t(design.specDocId ? 'designs.withSpec' : 'designs.withoutSpec')}</Text>
-        </Column>
-      </Card>
-    </View>
+    <Card style={styles.tile} label={design.title} onPress={() => openItem('design', design.id)}>
+      <View style={styles.picture}>
+        <Mockup
+          imageUrl={`${design.imageUrl}?size=small`}
+          accessibilityLabel={design.title}
+          contentFit="cover"
+        />
+      </View>
+      <Column gap="none" style={styles.caption}>
+        <Text variant="label" numberOfLines={2}>
+          {design.title}
+        </Text>
+        <Text variant="meta">{t(design.specDocId ? 'designs.withSpec' : 'designs.withoutSpec')}</Text>
+      </Column>
+    </Card>
   );
 }
 
@@ -47,35 +48,29 @@ export function DesignRoomScreen(): ReactElement {
   const action = { ...add, title: t('designs.uploadFirst') };
 
   return (
-    <RoomScreen projectId={projectId} title={t('designs.title')} add={add} wide>
-      <View style={styles.grid}>
-        <PagedList
-          read={usePagedRead('GET /designs', { projectId })}
-          numColumns={useIsWide() ? 4 : 2}
-          header={uploads.length > 0 && <Column style={styles.cell}>{uploads}</Column>}
-          renderRow={(design) => <DesignTile design={design} />}
-          empty={
-            uploads.length === 0 && (
-              <View style={styles.cell}>
-                <EmptyState
-                  icon="color-palette"
-                  title={t('designs.empty')}
-                  text={t('designs.emptyHint')}
-                  action={action}
-                />
-              </View>
-            )
-          }
-        />
-      </View>
+    <RoomScreen projectId={projectId} title={t('designs.title')} add={add}>
+      <PagedList
+        read={usePagedRead('GET /designs', { projectId })}
+        perRow={2}
+        header={uploads.length > 0 && uploads}
+        renderRow={(design) => <DesignTile design={design} />}
+        empty={
+          uploads.length === 0 && (
+            <EmptyState
+              icon="color-palette"
+              title={t('designs.empty')}
+              text={t('designs.emptyHint')}
+              action={action}
+            />
+          )
+        }
+      />
       {isAdding && <NewDesignSheet projectId={projectId} onClose={() => setAdding(false)} />}
     </RoomScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  grid: { flex: 1, marginHorizontal: -space.md / 2 },
-  cell: { paddingHorizontal: space.md / 2 },
   tile: { padding: 0, gap: 0, overflow: 'hidden' },
   picture: { aspectRatio: 0.9 },
   caption: { padding: space.md },

@@ -2,6 +2,7 @@ import { canDeleteWriting } from '@cockpit/core/rules/authorship';
 import type { DesignComment } from '@cockpit/core/schemas/designs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { UnsentBadge } from '@/components/offline/UnsentBadge';
 import { Badge, Button, Card, Column, IconButton, Row, Text } from '@/components/ui';
 import { deletePin, setPinResolved } from '@/hooks/useDesigns';
 import { useMe } from '@/hooks/useMe';
@@ -46,7 +47,7 @@ export function PinCard({ pin, number }: { pin: DesignComment; number: number })
           onPress={() => setPinResolved(pin, !pin.resolved)}
         />
         {pin.resolved && <Badge text={t('designs.resolved')} tone="success" icon="checkmark" />}
-        {isUnsent && <Badge text={t('common.pending')} tone="muted" icon="time-outline" />}
+        {isUnsent && <UnsentBadge />}
       </Row>
     </Card>
   );

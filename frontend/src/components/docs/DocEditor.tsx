@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import * as z from 'zod';
 import { ChipsField, DateField, SubmitButton, TextField } from '@/components/form';
-import { ReleaseField } from '@/components/rooms/ReleaseField';
+import { ReleaseField } from '@/components/releases/ReleaseField';
 import { Button, Notice, Screen } from '@/components/ui';
 import { keepDraft, type DocDraft } from '@/hooks/useDocDraft';
 import { useEditForm } from '@/hooks/useEditForm';

@@ -46,6 +46,7 @@ export function DocsHubScreen(): ReactElement {
       <DraftNotice draftKey={projectId} editor={editor} />
       <PagedList
         read={usePagedRead('GET /docs', { projectId, kind })}
+        perRow={1}
         renderRow={(doc) => <DocRow doc={doc} />}
         empty={
           <EmptyState

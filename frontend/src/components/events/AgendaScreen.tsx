@@ -7,16 +7,14 @@ import { EmptyState, PagedList, Screen } from '@/components/ui';
 import { useCalendarChoices } from '@/hooks/useCalendar';
 import { useAgenda } from '@/hooks/useEvents';
 import { useMe } from '@/hooks/useMe';
-import { useProjects } from '@/hooks/useProjects';
+import { useProject, useProjects } from '@/hooks/useProjects';
 import { links } from '@/lib/links';
 import { AddToCalendar } from './AddToCalendar';
 import { EventCard } from './EventCard';
 import { EventSheet } from './EventSheet';
 
-function CalendarSelect(): ReactElement | null {
+function CalendarSelect({ choices, choose }: ReturnType<typeof useCalendarChoices>): ReactElement {
   const { t } = useTranslation();
-  const { choices, choose } = useCalendarChoices();
-  if (choices.length < 2) return null;
   return (
     <Select
       label={t('calendar.choice')}
@@ -31,42 +29,48 @@ function CalendarSelect(): ReactElement | null {
   );
 }
 
-/** One button for each sprint that has more than one event to come. */
-function AddAllButtons({ events }: { events: AgendaEvent[] }): ReactElement[] {
+/** The events of each sprint that has more than one to come. */
+function sprintsWithSeveral(events: AgendaEvent[]): AgendaEvent[][] {
+  return [...new Set(events.map(({ sprintId }) => sprintId))]
+    .map((id) => events.filter(({ sprintId }) => sprintId === id))
+    .filter((own) => own.length > 1);
+}
+
+function AddAllButton({
+  events,
+  namesProject,
+}: {
+  events: AgendaEvent[];
+  namesProject: boolean;
+}): ReactElement {
   const { t } = useTranslation();
-  const projects = useProjects().data?.items ?? [];
-  const firsts = events.filter(
-    (event, index) => events.findIndex(({ sprintId }) => sprintId === event.sprintId) === index,
-  );
-  return firsts.flatMap(({ sprintId, sprintName, projectId }) => {
-    const own = events.filter((event) => event.sprintId === sprintId);
-    const projectName = firsts.length > 1 && projects.find(({ id }) => id === projectId)?.name;
-    const sprint = [projectName, sprintName].filter(Boolean).join(' · ');
-    return own.length > 1
-      ? [
-          <AddToCalendar
-            key={sprintId}
-            events={own}
-            title={t('calendar.addAllOf', { sprint })}
-            look="primary"
-          />,
-        ]
-      : [];
-  });
+  const project = useProject(events[0]?.projectId);
+  const sprint = [namesProject && project?.name, events[0]?.sprintName].filter(Boolean).join(' · ');
+  return <AddToCalendar events={events} title={t('calendar.addAllOf', { sprint })} look="primary" />;
 }
 
 export function AgendaScreen(): ReactElement {
   const { t } = useTranslation();
   const { isLead } = useMe();
   const agenda = useAgenda();
+  const calendars = useCalendarChoices();
   const sprints = useProjects().data?.items.flatMap(({ activeSprint }) => activeSprint ?? []) ?? [];
   const [sheet, setSheet] = useState<{ event: SprintEvent | null } | null>(null);
   const canSchedule = isLead && sprints.length > 0;
   const schedule = (): void => setSheet({ event: null });
+  const events = agenda.data?.items ?? [];
+  const spansProjects = events.some(({ projectId }) => projectId !== events[0]?.projectId);
+  const controls = [
+    ...(calendars.choices.length > 1 ? [<CalendarSelect key="calendar" {...calendars} />] : []),
+    ...sprintsWithSeveral(events).map((own) => (
+      <AddAllButton key={own[0]?.sprintId} events={own} namesProject={spansProjects} />
+    )),
+  ];
 
   return (
     <Screen
       fixed
+      wide
       title={t('events.agenda')}
       subtitle={t('events.title')}
       parent={links.today}
@@ -74,12 +78,8 @@ export function AgendaScreen(): ReactElement {
     >
       <PagedList
         read={agenda}
-        header={
-          <>
-            <CalendarSelect />
-            <AddAllButtons events={agenda.data?.items ?? []} />
-          </>
-        }
+        perRow={1}
+        header={controls.length > 0 && controls}
         renderRow={(event) => (
           <EventCard event={event} onEdit={isLead ? () => setSheet({ event }) : undefined} />
         )}
@@ -93,10 +93,7 @@ export function AgendaScreen(): ReactElement {
             action={
               canSchedule
                 ? { title: t('events.schedule'), onPress: schedule }
-                : isLead && {
-                    title: t('common.problems.goToToday'),
-                    onPress: () => router.dismissTo(links.today),
-                  }
+                : isLead && { title: t('sprints.start'), onPress: () => router.push(links.newSprint()) }
             }
           />
         }

@@ -2,6 +2,7 @@ import type { SprintEvent } from '@cockpit/core/schemas/events';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { UnsentBadge } from '@/components/offline/UnsentBadge';
 import { Badge, Card, Column, Gradient, IconButton, Row, Text } from '@/components/ui';
 import { useCalendarLinks } from '@/hooks/useCalendar';
 import { useProject } from '@/hooks/useProjects';
@@ -27,6 +28,7 @@ export function EventCard({ event, isFeatured, onEdit }: EventCardProps): ReactE
   const link = useCalendarLinks()[event.id];
   const isUnsent = useIsUnsent(event.id);
   const isCurrent = link && !link.outdated;
+  const isAhead = event.endsAt > now;
   const date = formatInstant(event.startsAt, 'short');
 
   return (
@@ -45,27 +47,34 @@ export function EventCard({ event, isFeatured, onEdit }: EventCardProps): ReactE
             {[t(`events.kind.${event.kind}`), project?.name].filter(Boolean).join(' · ')}
           </Text>
         </Column>
-        {onEdit && (
-          <IconButton
-            icon="create-outline"
-            label={t('events.editOne', { title: event.title })}
-            onPress={() => onEdit(event)}
-          />
-        )}
       </Row>
       <Row wrap gap="xs">
         <Badge {...phaseBadge(event, now)} />
         {isCurrent && <Badge tone="success" icon="checkmark" text={t(`calendar.status.${calendar.kind}`)} />}
         {link?.outdated && <Badge tone="warning" icon="warning" text={t('calendar.status.outdated')} />}
-        {isUnsent && <Badge tone="muted" icon="time-outline" text={t('common.pending')} />}
+        {isUnsent && <UnsentBadge />}
       </Row>
-      {event.endsAt > now && (
-        <AddToCalendar
-          key={event.id}
-          events={[event]}
-          title={link ? t(`calendar.again.${calendar.kind}`) : t('calendar.add')}
-          look={isFeatured && !isCurrent ? 'primary' : 'ghost'}
-        />
+      {(isAhead || onEdit) && (
+        <Row top>
+          <Column fill>
+            {isAhead && (
+              <AddToCalendar
+                key={event.id}
+                events={[event]}
+                title={link ? t(`calendar.again.${calendar.kind}`) : t('calendar.add')}
+                look={isFeatured && !isCurrent ? 'primary' : 'ghost'}
+              />
+            )}
+          </Column>
+          {onEdit && (
+            <IconButton
+              icon="create-outline"
+              look="ghost"
+              label={t('events.editOne', { title: event.title })}
+              onPress={() => onEdit(event)}
+            />
+          )}
+        </Row>
       )}
     </Card>
   );

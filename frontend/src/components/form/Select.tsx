@@ -96,7 +96,7 @@ export function OptionSheet<Value>({
   );
 }
 
-export type SelectProps<Value> = Labelled & Choosing<Value> & { disabled?: boolean };
+type SelectProps<Value> = Labelled & Choosing<Value> & { disabled?: boolean };
 
 export function Select<Value>({
   options,

@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { UnsentBadge } from '@/components/offline/UnsentBadge';
 import {
   Badge,
   Button,
@@ -68,7 +69,7 @@ function ProjectCard({
           tone={openBugCount > 0 ? 'warning' : 'muted'}
           text={t('projects.openBugs', { count: openBugCount })}
         />
-        {isUnsent && <Badge icon="time-outline" tone="muted" text={t('common.pending')} />}
+        {isUnsent && <UnsentBadge />}
       </Row>
     </Card>
   );

@@ -33,6 +33,7 @@ export function BugList({ projectId, onAdd }: { projectId: string; onAdd(): void
     <PagedList
       read={usePagedRead('GET /bugs', { projectId, open })}
       header={<Chips label={t('qa.status')} options={filters} value={open} onChange={setOpen} />}
+      perRow={1}
       renderRow={(bug) => <BugRow bug={bug} />}
       empty={
         <EmptyState

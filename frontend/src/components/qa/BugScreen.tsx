@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { AddToFocusButton } from '@/components/focus/AddToFocusButton';
 import { Field } from '@/components/form';
 import { ItemScreen } from '@/components/rooms/ItemScreen';
-import { Card, Chips, ListRow, Text } from '@/components/ui';
+import { Card, Chips, Column, ListRow, SideBySide, Text } from '@/components/ui';
 import { deleteBug, setBugStatus, useBug } from '@/hooks/useBugs';
 import { useMembers } from '@/hooks/useMembers';
 import { formatInstant } from '@/lib/format';
@@ -26,13 +26,14 @@ export function BugScreen(): ReactElement {
     <ItemScreen
       read={read}
       room="qa"
+      wide
       title={t('qa.bug')}
       badges={bugBadges}
       onEdit={() => setEditing(true)}
       deletion={{ title: t('qa.deleteBug'), effect: t('qa.deleteBugEffect'), run: deleteBug }}
     >
       {(bug) => (
-        <>
+        <SideBySide>
           <Card>
             <Text variant="label">{t('qa.stepsToReproduce')}</Text>
             <Text variant="large" color={bug.steps ? 'body' : 'muted'} selectable>
@@ -51,17 +52,19 @@ export function BugScreen(): ReactElement {
               />
             )}
           </Card>
-          <Field label={t('qa.status')}>
-            <Chips
-              label={t('qa.status')}
-              options={statuses}
-              value={bug.status}
-              onChange={(status) => setBugStatus(bug, status)}
-            />
-          </Field>
-          {isOpenBug(bug) && <AddToFocusButton refType="bug" refId={bug.id} text={bug.title} />}
-          {isEditing && <EditBugSheet bug={bug} onClose={() => setEditing(false)} />}
-        </>
+          <Column gap="xl">
+            <Field label={t('qa.status')}>
+              <Chips
+                label={t('qa.status')}
+                options={statuses}
+                value={bug.status}
+                onChange={(status) => setBugStatus(bug, status)}
+              />
+            </Field>
+            {isOpenBug(bug) && <AddToFocusButton refType="bug" refId={bug.id} text={bug.title} />}
+            {isEditing && <EditBugSheet bug={bug} onClose={() => setEditing(false)} />}
+          </Column>
+        </SideBySide>
       )}
     </ItemScreen>
   );

@@ -3,7 +3,7 @@ import { bugFieldsSchema, type Bug, type BugFields } from '@cockpit/core/schemas
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChipsField, FormSheet, SelectField, TextField, useMemberOptions } from '@/components/form';
-import { ReleaseField } from '@/components/rooms/ReleaseField';
+import { ReleaseField } from '@/components/releases/ReleaseField';
 import { changeBug, logBug } from '@/hooks/useBugs';
 import { useEditForm } from '@/hooks/useEditForm';
 import { openItem } from '@/lib/links';

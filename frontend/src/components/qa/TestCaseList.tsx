@@ -24,6 +24,7 @@ export function TestCaseList({ projectId, onAdd }: { projectId: string; onAdd():
   return (
     <PagedList
       read={usePagedRead('GET /test-cases', { projectId })}
+      perRow={1}
       renderRow={(testCase) => <TestCaseRow testCase={testCase} />}
       empty={
         <EmptyState

@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ItemScreen } from '@/components/rooms/ItemScreen';
-import { Button, Card, ListRow, Loaded, Section, ShowMore, Text } from '@/components/ui';
+import { Button, Card, Column, ListRow, Loaded, Section, ShowMore, SideBySide, Text } from '@/components/ui';
 import { useMembers } from '@/hooks/useMembers';
 import { usePagedRead } from '@/hooks/usePagedRead';
 import { deleteTestCase, startRun, useTestCase } from '@/hooks/useTestCases';
@@ -46,26 +46,31 @@ export function TestCaseScreen(): ReactElement {
     <ItemScreen
       read={useTestCase(id)}
       room="qa"
+      wide
       title={t('qa.testCase')}
       onEdit={() => setEditing(true)}
       deletion={{ title: t('qa.deleteCase'), effect: t('qa.deleteCaseEffect'), run: deleteTestCase }}
     >
       {(testCase) => (
         <>
-          <Card>
-            {testCase.steps.map((text, index) => (
-              <Text key={index} variant="large" selectable>
-                {t('qa.numberedStep', { step: index + 1, text })}
-              </Text>
-            ))}
-          </Card>
-          <Button
-            look="emphasis"
-            icon="play"
-            title={t('qa.run')}
-            onPress={() => openItem('test_run', startRun(testCase))}
-          />
-          <Runs testCaseId={id} />
+          <SideBySide>
+            <Column>
+              <Card>
+                {testCase.steps.map((text, index) => (
+                  <Text key={index} variant="large" selectable>
+                    {t('qa.numberedStep', { step: index + 1, text })}
+                  </Text>
+                ))}
+              </Card>
+              <Button
+                look="emphasis"
+                icon="play"
+                title={t('qa.run')}
+                onPress={() => openItem('test_run', startRun(testCase))}
+              />
+            </Column>
+            <Runs testCaseId={id} />
+          </SideBySide>
           {isEditing && (
             <TestCaseSheet
               projectId={testCase.projectId}

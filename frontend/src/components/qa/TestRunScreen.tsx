@@ -10,6 +10,7 @@ import { useMe } from '@/hooks/useMe';
 import { useMembers } from '@/hooks/useMembers';
 import { deleteRun, markStep, useTestRun } from '@/hooks/useTestCases';
 import { formatInstant } from '@/lib/format';
+import { space } from '@/theme';
 import { NewBugSheet } from './BugSheet';
 import { resultLooks, runBadges } from './qaBadges';
 
@@ -54,17 +55,17 @@ function MarkedSteps({ run }: { run: TestRun }): ReactElement {
   const { t } = useTranslation();
   const [failedStep, setFailedStep] = useState<number | null>(null);
   const rows = run.results.map((result, index) => (
-    <ListRow
-      key={index}
-      {...resultLooks[result]}
-      title={t('qa.numberedStep', { step: index + 1, text: run.steps[index] })}
-      subtitle={t(`qa.results.${result}`)}
-      actions={
-        result === 'fail' && (
-          <Button look="ghost" title={t('qa.logBug')} onPress={() => setFailedStep(index + 1)} />
-        )
-      }
-    />
+    <Card key={index} style={styles.step}>
+      <ListRow
+        bare
+        {...resultLooks[result]}
+        title={t('qa.numberedStep', { step: index + 1, text: run.steps[index] })}
+        subtitle={t(`qa.results.${result}`)}
+      />
+      {result === 'fail' && (
+        <Button look="ghost" icon="bug" title={t('qa.logBug')} onPress={() => setFailedStep(index + 1)} />
+      )}
+    </Card>
   ));
   return (
     <Column>
@@ -109,4 +110,4 @@ export function TestRunScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ mark: { flex: 1 } });
+const styles = StyleSheet.create({ mark: { flex: 1 }, step: { padding: space.md } });

@@ -1,17 +1,17 @@
 import { openGates, releaseGates } from '@cockpit/core/rules/releaseReadiness';
 import type { ReleaseView } from '@cockpit/core/schemas/releases';
-import { router } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { AddBuildSheet } from '@/components/builds/AddBuildSheet';
 import { Button, Card, Column, Icon, ListRow, Section, Text, type IconName } from '@/components/ui';
-import { useProject } from '@/hooks/useProjects';
+import { useOpenSprints } from '@/hooks/useSprints';
 import { t } from '@/lib/i18n';
-import { links, openItem } from '@/lib/links';
+import { openItem } from '@/lib/links';
 import { space, type Tone } from '@/theme';
 import { pathItems, type PathItem, type PathStep } from './pathItems';
 import { RailRow } from './Rail';
+import { ReleaseTasksSheet } from './ReleaseTasksSheet';
 import { holdUpText, progressText } from './releaseText';
-import { TieTasksSheet } from './TieTasksSheet';
 
 const SHOWN_AT_FIRST = 4;
 const steps: PathStep[] = ['idea', ...releaseGates];
@@ -28,6 +28,8 @@ function verdictOf(
   count: number,
 ): { tone: Tone; node: IconName; text: string } {
   if (step === 'idea') return { tone: 'violet', node: 'bulb', text: t('releases.path.ideas', { count }) };
+  if (step === 'work' && tally.tasks === 0)
+    return { tone: 'muted', node: 'remove', text: progressText(tally) };
   const progress = step === 'work' ? [progressText(tally)] : [];
   if (openGates(tally).includes(step)) {
     return { tone: 'warning', node: 'hourglass', text: [...progress, holdUpText(step, tally)].join(' · ') };
@@ -90,19 +92,20 @@ function Step({
 
 /** The way from idea to release, step by step, with what holds each step up. */
 export function PathSection({ release }: { release: ReleaseView }): ReactElement {
-  const sprint = useProject(release.projectId)?.activeSprint;
-  const [isTying, setTying] = useState(false);
+  const sprints = useOpenSprints(release.projectId);
+  const [sheet, setSheet] = useState<'tasks' | 'build' | null>(null);
+  const closeSheet = (): void => setSheet(null);
   const actions: Partial<Record<PathStep, ReactNode>> = {
-    work: sprint && (
-      <Button look="ghost" icon="link" title={t('releases.tie.action')} onPress={() => setTying(true)} />
-    ),
-    builds: release.tally.platforms === 0 && (
+    work: sprints.length > 0 && (
       <Button
         look="ghost"
-        icon="cube"
-        title={t('releases.path.openBuilds')}
-        onPress={() => router.push(links.room(release.projectId, 'builds'))}
+        icon="checkbox"
+        title={t('releases.tie.action')}
+        onPress={() => setSheet('tasks')}
       />
+    ),
+    builds: release.tally.platforms === 0 && (
+      <Button look="ghost" icon="hammer" title={t('builds.add')} onPress={() => setSheet('build')} />
     ),
   };
   return (
@@ -115,8 +118,13 @@ export function PathSection({ release }: { release: ReleaseView }): ReactElement
           action={release.state !== 'shipped' && actions[step]}
         />
       ))}
-      {isTying && sprint && (
-        <TieTasksSheet release={release} sprint={sprint} onClose={() => setTying(false)} />
+      {sheet === 'tasks' && <ReleaseTasksSheet release={release} sprints={sprints} onClose={closeSheet} />}
+      {sheet === 'build' && (
+        <AddBuildSheet
+          projectId={release.projectId}
+          like={{ version: release.version }}
+          onClose={closeSheet}
+        />
       )}
     </Section>
   );

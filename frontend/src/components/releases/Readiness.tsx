@@ -35,27 +35,33 @@ export function ReleaseProgress({
   );
 }
 
-/** The four gates in a row, each clear or open. */
+const gateLooks = {
+  open: { name: 'time', color: 'warning' },
+  clear: { name: 'checkmark-circle', color: 'success' },
+  empty: { name: 'remove-circle-outline', color: 'muted' },
+} as const;
+
+/** The four gates in a row. */
 export function GateStrip({ tally }: { tally: ReleaseTally }): ReactElement {
   const { t } = useTranslation();
   const open = openGates(tally);
   return (
     <Row gap="xs" wrap>
       {releaseGates.map((gate) => {
-        const isOpen = open.includes(gate);
+        const standing = open.includes(gate)
+          ? 'open'
+          : gate === 'work' && tally.tasks === 0
+            ? 'empty'
+            : 'clear';
         const name = t(`releases.gate.${gate}`);
         return (
           <View
             key={gate}
             role="img"
-            aria-label={t(isOpen ? 'releases.gateOpen' : 'releases.gateClear', { gate: name })}
-            style={[styles.gate, !isOpen && styles.clear]}
+            aria-label={t(`releases.gateIs.${standing}`, { gate: name })}
+            style={[styles.gate, standing === 'clear' && styles.clear]}
           >
-            <Icon
-              name={isOpen ? 'time' : 'checkmark-circle'}
-              size={16}
-              color={isOpen ? 'warning' : 'success'}
-            />
+            <Icon {...gateLooks[standing]} size={16} />
             <Text variant="meta" color="body" numberOfLines={1}>
               {name}
             </Text>

@@ -2,6 +2,7 @@ import { openGates } from '@cockpit/core/rules/releaseReadiness';
 import type { ReleaseView } from '@cockpit/core/schemas/releases';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { UnsentBadge } from '@/components/offline/UnsentBadge';
 import { Badge, Column, Row, Text } from '@/components/ui';
 import { useTeamDay } from '@/hooks/useReleases';
 import { useIsUnsent } from '@/hooks/useUnsentEdits';
@@ -36,7 +37,7 @@ export function ReleaseSummary({ release, name }: { release: ReleaseView; name?:
         {name && <Badge text={stateName} {...stateLooks[state]} />}
         <Badge {...timingBadge(release, today)} />
         <SlipBadge release={release} />
-        {isUnsent && <Badge text={t('common.pending')} tone="muted" icon="time-outline" />}
+        {isUnsent && <UnsentBadge />}
       </Row>
       <ReleaseProgress release={release} />
       {state !== 'shipped' && (

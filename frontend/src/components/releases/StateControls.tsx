@@ -9,7 +9,7 @@ import { moveRelease } from '@/hooks/useReleases';
 import { usePendingInput } from '@/hooks/useUnsentEdits';
 import { ShipSheet } from './ShipSheet';
 
-/** A Lead's moves. Once the release has shipped, the backward ones stay in sight, locked, with the reason. */
+/** A Lead's moves. Once the release has shipped, the way back stays in sight, locked, with the reason. */
 export function StateControls({ release }: { release: ReleaseView }): ReactElement {
   const { t } = useTranslation();
   const { timeZone } = useMe().team;
@@ -18,16 +18,6 @@ export function StateControls({ release }: { release: ReleaseView }): ReactEleme
   const isShipping =
     usePendingInput('POST /releases/:id/state', id)?.state === 'shipped' && state !== 'shipped';
   const lock = releaseMoveProblem(state, 'planned');
-  const backTo = (earlier: 'planned' | 'in_review'): ReactElement => (
-    <Button
-      look="ghost"
-      icon={lock ? 'lock-closed' : 'arrow-undo'}
-      title={t(earlier === 'planned' ? 'releases.move.toPlanned' : 'releases.move.toReview')}
-      disabled={lock !== null}
-      onPress={() => moveRelease(release, earlier, timeZone)}
-      style={styles.move}
-    />
-  );
 
   return (
     <Column gap="sm">
@@ -41,10 +31,15 @@ export function StateControls({ release }: { release: ReleaseView }): ReactEleme
         />
       ) : (
         <Row wrap>
-          {backTo('planned')}
-          {lock ? (
-            backTo('in_review')
-          ) : (
+          <Button
+            look="ghost"
+            icon={lock ? 'lock-closed' : 'arrow-undo'}
+            title={t('releases.move.toPlanned')}
+            disabled={lock !== null}
+            onPress={() => moveRelease(release, 'planned', timeZone)}
+            style={styles.move}
+          />
+          {!lock && (
             <Button
               look="emphasis"
               icon="rocket"

@@ -8,6 +8,7 @@ import { formatDay } from '@/lib/format';
 import { colors, radius, space, tints } from '@/theme';
 import { LABEL_WIDTH, LANES, layOutAxis, type AxisMark } from './axisLayout';
 import { stateLooks } from './releaseText';
+import { isOverdue } from './timelineRows';
 
 const LANE_HEIGHT = 24;
 const LINE_Y = LANES * LANE_HEIGHT + 14;
@@ -60,8 +61,7 @@ function MarkLines({ mark: { release, x, slipX, lane } }: { mark: AxisMark }): R
 }
 
 function Mark({ mark: { release, x, lane }, today }: { mark: AxisMark; today: Day }): ReactElement {
-  const tone =
-    release.state !== 'shipped' && release.targetDate < today ? 'danger' : stateLooks[release.state].tone;
+  const tone = isOverdue(release, today) ? 'danger' : stateLooks[release.state].tone;
   const fill = release.state !== 'planned' && {
     backgroundColor: colors[tone],
     boxShadow: `0 0 10px ${colors[tone]}`,

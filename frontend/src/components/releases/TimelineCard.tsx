@@ -4,7 +4,9 @@ import type { TimelineEntry } from '@cockpit/core/schemas/releases';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { UnsentBadge } from '@/components/offline/UnsentBadge';
 import { Badge, Card, Row, Text } from '@/components/ui';
+import { useRelease } from '@/hooks/useReleases';
 import { useIsUnsent, usePendingInput } from '@/hooks/useUnsentEdits';
 import { openItem } from '@/lib/links';
 import { space } from '@/theme';
@@ -25,7 +27,9 @@ export function SlipBadge({ release }: { release: TimelineEntry }): ReactElement
 
 export function TimelineCard({ release, today }: { release: TimelineEntry; today: Day }): ReactElement {
   const { t } = useTranslation();
-  const { id, state, tally } = release;
+  const { id, state } = release;
+  // A release's own page lists the rows behind its tally, so that one moves with unsent edits too.
+  const { tally } = useRelease(state === 'shipped' ? null : id).data ?? release;
   const isMoving = usePendingInput('POST /releases/:id/state', id) !== undefined;
   const isUnsent = useIsUnsent(id) || isMoving;
   const isReady = state !== 'shipped' && openGates(tally).length === 0;
@@ -41,10 +45,10 @@ export function TimelineCard({ release, today }: { release: TimelineEntry; today
         <Row wrap gap="xs">
           <SlipBadge release={release} />
           {isReady && <Badge text={t('releases.ready')} tone="success" icon="checkmark-circle" />}
-          {isUnsent && <Badge text={t('common.pending')} tone="muted" icon="time-outline" />}
+          {isUnsent && <UnsentBadge />}
         </Row>
       )}
-      <ReleaseProgress release={release} />
+      <ReleaseProgress release={{ ...release, tally }} />
       {state === 'in_review' && <GateStrip tally={tally} />}
     </Card>
   );

@@ -3,8 +3,8 @@ import type { ReleaseState } from '@cockpit/core/schemas/releases';
 import { useLocalSearchParams } from 'expo-router';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Column, EmptyState, Loaded, Row, Screen } from '@/components/ui';
+import { Column, EmptyState, Loaded, Screen } from '@/components/ui';
+import { Panes } from '@/components/ui/Layout';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useMe } from '@/hooks/useMe';
 import { useProject } from '@/hooks/useProjects';
@@ -13,7 +13,7 @@ import { itemLink } from '@/lib/links';
 import { ReleaseSheet } from './ReleaseSheet';
 import { TimelineAxis } from './TimelineAxis';
 import { TimelineRail } from './TimelineRail';
-import { groupRows, withToday, type TimelineRow } from './timelineRows';
+import { groupRows, isOverdue, withToday, type TimelineRow } from './timelineRows';
 
 // On a phone, history is folded so that today is on the first screen.
 const RECENTLY_SHIPPED = 2;
@@ -52,12 +52,12 @@ function Timeline({ groups }: { groups: Record<ReleaseState, ReleaseGroup> }): R
   return (
     <>
       {axis}
-      <Row gap="lg" fill style={styles.columns}>
+      <Panes>
         {timelineStates.map((state) => (
           <Column key={state} fill>
             <TimelineRail
               rows={
-                state !== 'shipped' && groups[state].data?.total
+                groups[state].data?.items.some((release) => isOverdue(release, today))
                   ? withToday(rowsOf(state), today)
                   : rowsOf(state)
               }
@@ -66,7 +66,7 @@ function Timeline({ groups }: { groups: Record<ReleaseState, ReleaseGroup> }): R
             />
           </Column>
         ))}
-      </Row>
+      </Panes>
     </>
   );
 }
@@ -108,5 +108,3 @@ export function TimelineScreen(): ReactElement {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ columns: { alignItems: 'stretch' } });

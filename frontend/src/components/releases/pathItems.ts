@@ -27,7 +27,7 @@ const builders: Record<PathStep, (path: ReleasePath) => PathItem[]> = {
       type: 'doc',
       id,
       title,
-      detail: t(`releases.path.doc.${kind}`),
+      detail: t(`docs.kinds.${kind}`),
       standing: 'aside',
       icon: 'document-text',
     })),
@@ -35,7 +35,7 @@ const builders: Record<PathStep, (path: ReleasePath) => PathItem[]> = {
       type: 'design',
       id,
       title,
-      detail: t('releases.path.design'),
+      detail: t('designs.design'),
       standing: 'aside',
       icon: 'color-palette',
     })),
@@ -54,9 +54,7 @@ const builders: Record<PathStep, (path: ReleasePath) => PathItem[]> = {
       id,
       title,
       detail: joined(
-        blockedReason
-          ? t('releases.path.task.blocked', { reason: blockedReason })
-          : t(`releases.path.task.${status}`),
+        blockedReason ? t('tasks.blocked.because', { reason: blockedReason }) : t(`tasks.status.${status}`),
         t('common.points', { count: points }),
       ),
       standing: status === 'done' ? 'done' : 'holding',
@@ -67,8 +65,8 @@ const builders: Record<PathStep, (path: ReleasePath) => PathItem[]> = {
       id: build.id,
       title: buildLabel(build),
       detail: joined(
-        t(`releases.path.build.${build.status}`),
-        t(`releases.path.build.${build.signed ? 'signed' : 'unsigned'}`),
+        t(`builds.statuses.${build.status}`),
+        t(build.signed ? 'builds.signed' : 'builds.unsigned'),
       ),
       standing: isBuildReady(build) ? 'done' : 'holding',
     })),
@@ -77,7 +75,7 @@ const builders: Record<PathStep, (path: ReleasePath) => PathItem[]> = {
       type: 'bug',
       id: bug.id,
       title: bug.title,
-      detail: joined(t(`releases.path.severity.${bug.severity}`), t(`releases.path.bug.${bug.status}`)),
+      detail: joined(t(`qa.severities.${bug.severity}`), t(`qa.statuses.${bug.status}`)),
       standing: isBlockingBug(bug) ? 'holding' : openBugStatuses.includes(bug.status) ? 'aside' : 'done',
     })),
 };

@@ -28,13 +28,18 @@ export function groupRows(
   return items.length > 0 ? rows : [...rows, { ...own('none'), kind: 'none' }];
 }
 
-/** Marks today ahead of the first release that is still to come, and after everything when there is none. */
+export function isOverdue({ state, targetDate }: TimelineEntry, today: Day): boolean {
+  return state !== 'shipped' && targetDate < today;
+}
+
+/** Marks today ahead of the first release that is still to come, or else after the last group that has any. */
 export function withToday(rows: TimelineRow[], today: Day): TimelineRow[] {
   const coming = rows.findIndex(
-    (row) => row.kind === 'release' && row.state !== 'shipped' && row.release.targetDate >= today,
+    (row) => row.kind === 'release' && row.state !== 'shipped' && !isOverdue(row.release, today),
   );
   const leadsItsGroup = coming > 1 && rows[coming - 1]?.kind === 'heading';
-  const place = coming < 0 ? rows.length : coming - Number(leadsItsGroup);
+  const afterLast = rows.findLastIndex(({ kind }) => kind !== 'heading' && kind !== 'none') + 1;
+  const place = coming < 0 ? afterLast : coming - Number(leadsItsGroup);
   const marker: TimelineRow = { id: 'today', kind: 'today', state: rows[place - 1]?.state ?? 'planned' };
   return [...rows.slice(0, place), marker, ...rows.slice(place)];
 }

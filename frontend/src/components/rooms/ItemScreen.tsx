@@ -1,6 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { UnsentBadge } from '@/components/offline/UnsentBadge';
 import { Badge, Button, Column, Loaded, Row, Screen, Text, type BadgeProps } from '@/components/ui';
+import { useIsWide } from '@/hooks/useIsWide';
 import { useMe } from '@/hooks/useMe';
 import { useProject } from '@/hooks/useProjects';
 import type { Read } from '@/hooks/useRead';
@@ -34,6 +37,7 @@ export function ItemScreen<Item extends { id: string; projectId: string; title: 
 }: ItemScreenProps<Item>): ReactElement {
   const { t } = useTranslation();
   const { isLead } = useMe();
+  const isWide = useIsWide();
   const project = useProject(read.data?.projectId);
   const isUnsent = useIsUnsent(read.data?.id ?? '');
   const parent = read.data ? links.room(read.data.projectId, room) : links.projects;
@@ -63,12 +67,13 @@ export function ItemScreen<Item extends { id: string; projectId: string; title: 
                 {badges?.(item).map((badge) => (
                   <Badge key={badge.text} {...badge} />
                 ))}
-                {isUnsent && <Badge text={t('common.pending')} tone="muted" icon="time-outline" />}
+                {isUnsent && <UnsentBadge />}
               </Row>
             </Column>
             {children(item)}
             {(deletion.isAllowed ?? isLead) && (
               <Button
+                style={isWide && styles.apart}
                 look="danger"
                 icon="trash"
                 title={deletion.title}
@@ -81,3 +86,5 @@ export function ItemScreen<Item extends { id: string; projectId: string; title: 
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ apart: { alignSelf: 'flex-start' } });

@@ -6,20 +6,22 @@ import { itemLink } from '@/lib/links';
 interface RoomScreenProps {
   projectId: string;
   title: string;
-  wide?: boolean;
+
   add: { title: string; onPress(): void };
   /** A list, which scrolls itself. */
   children: ReactNode;
 }
 
 export function RoomScreen({ projectId, add, ...screen }: RoomScreenProps): ReactElement {
+  const project = useProject(projectId);
   return (
     <Screen
       {...screen}
       fixed
-      subtitle={useProject(projectId)?.name}
+      wide
+      subtitle={project?.name}
       parent={itemLink('project', projectId)}
-      actions={[{ icon: 'add', label: add.title, onPress: add.onPress }]}
+      actions={[project && { icon: 'add', label: add.title, onPress: add.onPress }]}
     />
   );
 }

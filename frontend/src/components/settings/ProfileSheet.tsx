@@ -1,6 +1,7 @@
 import { profileRequest, type User } from '@cockpit/core/schemas/accounts';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { wrappable } from '@/components/account/wrappable';
 import { FormSheet, TextField } from '@/components/form';
 import { useEditForm } from '@/hooks/useEditForm';
 import { saveProfile } from '@/hooks/useTeamEdits';
@@ -15,7 +16,7 @@ export function ProfileSheet({ user, onClose }: { user: User; onClose(): void })
   return (
     <FormSheet
       title={t('settings.profile')}
-      subtitle={user.email}
+      subtitle={wrappable(user.email)}
       form={form}
       submitLabel={t('common.save')}
       onClose={onClose}

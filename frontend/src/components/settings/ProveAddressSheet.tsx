@@ -2,6 +2,7 @@ import { proofRequest } from '@cockpit/core/schemas/accounts';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CodeField } from '@/components/account/SecretFields';
+import { wrappable } from '@/components/account/wrappable';
 import { FormSheet } from '@/components/form';
 import { changeSecurity } from '@/hooks/useAccountSecurity';
 import { useEditForm } from '@/hooks/useEditForm';
@@ -16,7 +17,7 @@ export function ProveAddressSheet({ email, onClose }: { email: string; onClose()
   return (
     <FormSheet
       title={t('settings.prove.title')}
-      subtitle={t('account.codeSent.mail', { email })}
+      subtitle={t('account.codeSent.mail', { email: wrappable(email) })}
       form={form}
       submitLabel={t('settings.prove.confirm')}
       onClose={onClose}

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SignOutButton } from '@/components/account/SignOutButton';
+import { wrappable } from '@/components/account/wrappable';
 import { NotificationToggles } from '@/components/notifications/NotificationToggles';
 import { MembersSection } from '@/components/team/MembersSection';
 import { TeamSheet } from '@/components/team/TeamSheet';
@@ -31,7 +32,7 @@ export function SettingsPage(): ReactElement {
             <ListRow
               leading={<Avatar name={user.displayName} size={40} />}
               title={user.displayName}
-              subtitle={user.email}
+              subtitle={wrappable(user.email)}
               onPress={() => setSheet('profile')}
             />
             <ListRow

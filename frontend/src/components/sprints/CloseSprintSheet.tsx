@@ -31,7 +31,7 @@ function Outcome({ view: { tasks, burndown } }: { view: SprintView }): ReactElem
   const unfinished = tasks.filter(({ status }) => status !== 'done');
   return (
     <Card tone="warm">
-      <Row top gap="lg">
+      <Row top wrap>
         <Figure
           value={String(burndown.total - burndown.remaining)}
           caption={t('sprints.close.doneOf', { count: burndown.total })}

@@ -88,7 +88,7 @@ export function ClosedSprint({
     <SideBySide>
       <Column gap="xxl">
         <Card tone="warm">
-          <Row top gap="lg">
+          <Row top wrap>
             <Figure
               value={String(burndown.total - burndown.remaining)}
               caption={t('sprints.close.doneOf', { count: burndown.total })}

@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Column, Text } from '@/components/ui';
 
+/** It goes in a row that wraps, so that large text moves it down and never splits a word. */
 export function Figure({ value, caption }: { value: string; caption: string }): ReactElement {
   return (
-    <Column gap="none" fill>
+    <Column gap="none" style={styles.figure}>
       <Text variant="figure" maxFontSizeMultiplier={1.2}>
         {value}
       </Text>
@@ -11,3 +13,5 @@ export function Figure({ value, caption }: { value: string; caption: string }): 
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ figure: { flexGrow: 1, minWidth: '26%', maxWidth: '100%' } });

@@ -2,7 +2,7 @@ import { suggestProjectKey } from '@cockpit/core/rules/projects';
 import type { Planning } from '@cockpit/core/schemas/planning';
 import { projectSchema, type ProjectSummary } from '@cockpit/core/schemas/projects';
 import { router } from 'expo-router';
-import { useRef, useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { SubmitButton, submitOnEnter } from '@/components/form';
@@ -14,6 +14,7 @@ import { useMe } from '@/hooks/useMe';
 import { createProject } from '@/hooks/useProjectEdits';
 import { createSprint, startSprint } from '@/hooks/useSprintEdits';
 import { itemLink, links } from '@/lib/links';
+import { NewSprintFrame } from './NewSprintFrame';
 import { planFormSchema, prefilledPlan } from './planForm';
 import { SprintFields } from './SprintFields';
 
@@ -26,9 +27,11 @@ interface NewSprintFormProps {
   /** Without one, the form makes the team's first project too. */
   project?: ProjectSummary;
   planning?: Planning;
+  /** Above the fields. */
+  children?: ReactNode;
 }
 
-export function NewSprintForm({ project, planning }: NewSprintFormProps): ReactElement {
+export function NewSprintForm({ project, planning, children }: NewSprintFormProps): ReactElement {
   const { t } = useTranslation();
   const { team } = useMe();
   const active = project?.activeSprint;
@@ -55,26 +58,30 @@ export function NewSprintForm({ project, planning }: NewSprintFormProps): ReactE
   useLeaveGuard(form.isDirty && !form.isSaving && !form.formState.isSubmitSuccessful);
 
   return (
-    <FormProvider {...form}>
-      {!project && (
-        <Card tone="warm">
-          <ProjectFields nameField="projectName" isNew onSubmit={form.submit} />
+    <NewSprintFrame
+      footer={<SubmitButton form={form} submitLabel={t(startsNow ? 'sprints.start' : 'sprints.plan')} />}
+    >
+      {children}
+      <FormProvider {...form}>
+        {!project && (
+          <Card tone="warm">
+            <ProjectFields nameField="projectName" isNew onSubmit={form.submit} />
+          </Card>
+        )}
+        <Card {...submitOnEnter(form)}>
+          <SprintFields workingDays={team.workingDays} velocity={velocity} />
         </Card>
-      )}
-      <Card {...submitOnEnter(form)}>
-        <SprintFields workingDays={team.workingDays} velocity={velocity} />
-      </Card>
-      {active ? (
-        <Notice text={t('sprints.waitsFor', { name: active.name })} />
-      ) : (
-        <Toggle
-          label={t('sprints.new.startNow')}
-          hint={t('sprints.new.startNowHint')}
-          value={wantsStart}
-          onChange={setWantsStart}
-        />
-      )}
-      <SubmitButton form={form} submitLabel={t(startsNow ? 'sprints.start' : 'sprints.plan')} />
-    </FormProvider>
+        {active ? (
+          <Notice text={t('sprints.waitsFor', { name: active.name })} />
+        ) : (
+          <Toggle
+            label={t('sprints.new.startNow')}
+            hint={t('sprints.new.startNowHint')}
+            value={wantsStart}
+            onChange={setWantsStart}
+          />
+        )}
+      </FormProvider>
+    </NewSprintFrame>
   );
 }

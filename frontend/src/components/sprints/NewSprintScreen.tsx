@@ -1,10 +1,10 @@
 import type { ProjectSummary } from '@cockpit/core/schemas/projects';
 import type { Sprint } from '@cockpit/core/schemas/sprints';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Select } from '@/components/form';
-import { Button, Loaded, Notice, Screen, Spinner } from '@/components/ui';
+import { Button, Loaded, Notice, Spinner } from '@/components/ui';
 import { useMe } from '@/hooks/useMe';
 import { useProjects } from '@/hooks/useProjects';
 import { startSprint, useSprintStage } from '@/hooks/useSprintEdits';
@@ -12,6 +12,7 @@ import { useOpenSprints, usePlanning } from '@/hooks/useSprints';
 import { formatDayRange } from '@/lib/format';
 import { links } from '@/lib/links';
 import { NewSprintForm } from './NewSprintForm';
+import { NewSprintFrame } from './NewSprintFrame';
 import { StageNotice } from './StageNotice';
 
 function PlannedOffer({ sprint }: { sprint: Sprint }): ReactElement {
@@ -32,18 +33,21 @@ function PlannedOffer({ sprint }: { sprint: Sprint }): ReactElement {
   );
 }
 
-function ForProject({ project }: { project: ProjectSummary }): ReactElement {
+function ForProject({ project, children }: { project: ProjectSummary; children: ReactNode }): ReactElement {
   const planning = usePlanning(project.id);
   const [next] = useOpenSprints(project.id);
-  return (
-    <>
-      {next && !project.activeSprint && <PlannedOffer sprint={next} />}
-      {planning.status === 'loading' ? (
+  if (planning.status === 'loading')
+    return (
+      <NewSprintFrame>
+        {children}
         <Spinner />
-      ) : (
-        <NewSprintForm project={project} planning={planning.data} />
-      )}
-    </>
+      </NewSprintFrame>
+    );
+  return (
+    <NewSprintForm project={project} planning={planning.data}>
+      {children}
+      {next && !project.activeSprint && <PlannedOffer sprint={next} />}
+    </NewSprintForm>
   );
 }
 
@@ -62,15 +66,16 @@ function ChooseProject({ projects }: { projects: ProjectSummary[] }): ReactEleme
   const project = projects.find(({ id }) => id === chosenId);
   if (!project) return <NewSprintForm />;
   return (
-    <>
-      <Select
-        label={t('projects.one')}
-        options={projects.map(({ id, name }) => ({ value: id, label: name }))}
-        value={project.id}
-        onChange={setChosenId}
-      />
-      <ForProject key={project.id} project={project} />
-    </>
+    <ForProject key={project.id} project={project}>
+      {projects.length > 1 && (
+        <Select
+          label={t('projects.one')}
+          options={projects.map(({ id, name }) => ({ value: id, label: name }))}
+          value={project.id}
+          onChange={setChosenId}
+        />
+      )}
+    </ForProject>
   );
 }
 
@@ -78,13 +83,10 @@ export function NewSprintScreen(): ReactElement {
   const { t } = useTranslation();
   const { isLead } = useMe();
   const read = useProjects();
+  if (isLead && read.data) return <ChooseProject projects={read.data.items} />;
   return (
-    <Screen title={t('sprints.new.title')} parent={links.today}>
-      {isLead ? (
-        <Loaded read={read}>{({ items }) => <ChooseProject projects={items} />}</Loaded>
-      ) : (
-        <Notice text={t('sprints.leadOnly')} />
-      )}
-    </Screen>
+    <NewSprintFrame>
+      {isLead ? <Loaded read={read}>{() => null}</Loaded> : <Notice text={t('sprints.leadOnly')} />}
+    </NewSprintFrame>
   );
 }

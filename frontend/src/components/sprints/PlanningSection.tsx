@@ -7,9 +7,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { pointsBadge } from '@/components/changeRequests/badges';
 import { FewAtATime } from '@/components/ui/FewAtATime';
-import { PersonLoadRow, useEveryonesLoad } from '@/components/tasks/PersonLoadRow';
+import { PersonLoadRow } from '@/components/tasks/PersonLoadRow';
 import { TaskRow } from '@/components/tasks/TaskRow';
 import { Button, Card, Column, IconButton, ListRow, Meter, Row, Section, Text } from '@/components/ui';
+import { useEveryonesLoad } from '@/hooks/useEveryonesLoad';
 import { useMe } from '@/hooks/useMe';
 import { changeSprint } from '@/hooks/useSprintEdits';
 import { usePlanning } from '@/hooks/useSprints';
@@ -43,7 +44,7 @@ function CommitmentCard({
     );
   return (
     <Card tone="warm">
-      <Row top>
+      <Row top wrap>
         <Figure value={String(committed)} caption={t('sprints.planning.committed')} />
         <Figure value={String(inTasks)} caption={t('sprints.planning.inTasks')} />
         <Figure value={String(suggested ?? '—')} caption={t('sprints.planning.suggested')} />

@@ -115,8 +115,8 @@ export function SprintFields({ workingDays, velocity, isCurrencyLocked }: Sprint
             : t('sprints.fields.suggested', { count: suggested })
         }
       />
-      <Row top gap="md">
-        <Column fill>
+      <Row top wrap gap="md">
+        <Column style={styles.amount}>
           <AmountField
             form={form}
             name="budgetTotal"
@@ -141,4 +141,8 @@ export function SprintFields({ workingDays, velocity, isCurrencyLocked }: Sprint
   );
 }
 
-const styles = StyleSheet.create({ half: { flexGrow: 1, flexBasis: 150 }, currency: { width: 112 } });
+const styles = StyleSheet.create({
+  half: { flexGrow: 1, flexBasis: 150 },
+  amount: { flexGrow: 20, flexBasis: 150 },
+  currency: { flexGrow: 1, flexBasis: 112 },
+});

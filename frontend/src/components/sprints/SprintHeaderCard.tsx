@@ -23,16 +23,16 @@ export function SprintHeaderCard({ view }: { view: SprintView }): ReactElement {
   const { workingDaysLeft } = computePace(view);
   return (
     <Card tone="warm">
-      <Row spread top>
-        <Column gap="none" fill>
+      <Column gap="none">
+        <Row spread wrap gap="xs">
           <Text variant="title" level={2}>
             {sprint.name}
           </Text>
-          <Text variant="meta">{formatDayRange(sprint.startDate, sprint.endDate)}</Text>
-        </Column>
-        <Badge {...stageBadge(useSprintStage(sprint))} />
-      </Row>
-      <Row top>
+          <Badge {...stageBadge(useSprintStage(sprint))} />
+        </Row>
+        <Text variant="meta">{formatDayRange(sprint.startDate, sprint.endDate)}</Text>
+      </Column>
+      <Row top wrap>
         <Figure
           value={formatNumber(Math.abs(remaining))}
           caption={t(remaining < 0 ? 'sprints.figures.beyond' : 'sprints.figures.left', {

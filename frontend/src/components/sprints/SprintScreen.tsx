@@ -30,10 +30,12 @@ function OpenSprint({ view }: { view: SprintView }): ReactElement {
       {isPlanned && active && active.id !== sprint.id && (
         <Notice text={t('sprints.waitsFor', { name: active.name })} />
       )}
-      <NextStageButton view={view} />
+
       <SideBySide>
         <Column gap="xxl">
-          {isPlanned ? <PlanningSection view={view} /> : <BurndownCard view={view} />}
+          {!isPlanned && <BurndownCard view={view} />}
+          <NextStageButton view={view} />
+          {isPlanned && <PlanningSection view={view} />}
           <LoadSection view={view} />
         </Column>
         <Column gap="xxl">

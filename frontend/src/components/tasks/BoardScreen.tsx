@@ -10,6 +10,7 @@ import { StyleSheet } from 'react-native';
 import { SprintPage } from '@/components/sprints/SprintPage';
 import { StageNotice } from '@/components/sprints/StageNotice';
 import { Chip, Column, EmptyState, Icon, Input, List, Row, Screen, Segments, Text } from '@/components/ui';
+import { Panes } from '@/components/ui/Layout';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useMe } from '@/hooks/useMe';
 import { useProject } from '@/hooks/useProjects';
@@ -113,7 +114,7 @@ function Board({ view: { sprint, tasks, burndown } }: { view: SprintView }): Rea
           onChange={setSegment}
         />
       )}
-      <Row fill gap="lg" style={styles.columns}>
+      <Panes>
         {(isWide ? taskStatuses : [segment]).map((status) => (
           <Column key={status} fill role="group" aria-label={t(`tasks.status.${status}`)}>
             {isWide && (
@@ -138,7 +139,7 @@ function Board({ view: { sprint, tasks, burndown } }: { view: SprintView }): Rea
             />
           </Column>
         ))}
-      </Row>
+      </Panes>
     </Screen>
   );
 }
@@ -150,6 +151,6 @@ export function BoardScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   search: { flex: 1 },
-  columns: { alignItems: 'stretch' },
+
   nothing: { padding: space.xxl },
 });

@@ -4,21 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { Avatar, Column, Meter, Row, Text } from '@/components/ui';
 import { useMembers } from '@/hooks/useMembers';
 
-/** Everyone in the team by name and never by points, then the work that nobody in the team has. */
-export function useEveryonesLoad(loads: readonly PersonLoad[]): PersonLoad[] {
-  const members = [...useMembers().current].sort((a, b) => a.displayName.localeCompare(b.displayName));
-  const own = members.map(
-    ({ userId }) =>
-      loads.find(({ assigneeId }) => assigneeId === userId) ?? {
-        assigneeId: userId,
-        taskCount: 0,
-        points: 0,
-        donePoints: 0,
-      },
-  );
-  return [...own, ...loads.filter((load) => !own.includes(load))];
-}
-
 interface PersonLoadRowProps {
   load: PersonLoad;
   /** Before a sprint starts, the bar is this person's share of these points, in place of their progress. */
@@ -37,7 +22,7 @@ export function PersonLoadRow({ load, shareOf }: PersonLoadRowProps): ReactEleme
     <Row gap="md">
       <Avatar name={assigneeId ? name : null} size={40} />
       <Column gap="xs" fill>
-        <Text variant="row" numberOfLines={1}>
+        <Text variant="row" numberOfLines={2}>
           {name}
         </Text>
         <Text variant="meta">

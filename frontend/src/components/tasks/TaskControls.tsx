@@ -3,11 +3,12 @@ import type { Sprint } from '@cockpit/core/schemas/sprints';
 import type { Task, TaskChanges } from '@cockpit/core/schemas/tasks';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { AddToFocusButton } from '@/components/focus/AddToFocusButton';
 import { Field, Select, useMemberOptions } from '@/components/form';
-import { Button, Chips, Notice, Row, Segments } from '@/components/ui';
+import { Button, Chips, Column, Notice, Row, Segments } from '@/components/ui';
 import { useOpenSprints } from '@/hooks/useSprints';
-import { queueTaskChange } from '@/hooks/useTaskEdits';
+import { queueTaskChange, statusChange } from '@/hooks/useTaskEdits';
 import { BlockSheet } from './BlockSheet';
 import { statusOptions } from './statusOptions';
 import { TaskFormSheet } from './TaskFormSheet';
@@ -32,7 +33,9 @@ export function TaskControls({ task, sprint }: { task: Task; sprint: Sprint }): 
         label={t('tasks.fields.status')}
         options={statusOptions()}
         value={task.status}
-        onChange={setter('status')}
+        onChange={(status) =>
+          status !== task.status && queueTaskChange(task, statusChange(task, status), sprint.timeZone)
+        }
       />
       {task.blockedReason !== null && (
         <Notice
@@ -49,16 +52,27 @@ export function TaskControls({ task, sprint }: { task: Task; sprint: Sprint }): 
         </Notice>
       )}
       <Row wrap>
-        {!isDone && <AddToFocusButton refType="task" refId={task.id} text={task.title} />}
+        {!isDone && (
+          <Column style={styles.action}>
+            <AddToFocusButton refType="task" refId={task.id} text={task.title} />
+          </Column>
+        )}
         {!isDone && task.blockedReason === null && (
           <Button
             look="ghost"
+            style={styles.action}
             icon="hand-left"
             title={t('tasks.blocked.mark')}
             onPress={() => setOpened('block')}
           />
         )}
-        <Button look="ghost" icon="create" title={t('tasks.edit')} onPress={() => setOpened('form')} />
+        <Button
+          look="ghost"
+          style={styles.action}
+          icon="create"
+          title={t('tasks.edit')}
+          onPress={() => setOpened('form')}
+        />
       </Row>
       <Field label={t('tasks.fields.points')}>
         <Chips
@@ -92,3 +106,5 @@ export function TaskControls({ task, sprint }: { task: Task; sprint: Sprint }): 
     </>
   );
 }
+
+const styles = StyleSheet.create({ action: { flexGrow: 1 } });

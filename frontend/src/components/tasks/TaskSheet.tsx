@@ -7,7 +7,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { HistoryList } from '@/components/history/HistoryList';
 import { ReleasePicker } from '@/components/releases/ReleasePicker';
-import { Button, Loaded, Notice, Screen, Sheet } from '@/components/ui';
+import { Button, Loaded, Notice, Screen, Sheet, Text } from '@/components/ui';
 import { useMe } from '@/hooks/useMe';
 import { useMembers } from '@/hooks/useMembers';
 import { useProject } from '@/hooks/useProjects';
@@ -16,6 +16,9 @@ import { useTask } from '@/hooks/useTask';
 import { deleteTask, queueTaskChange } from '@/hooks/useTaskEdits';
 import { goBack, links } from '@/lib/links';
 import { TaskControls } from './TaskControls';
+
+/** The heading has room for about this much, so a longer title is given in full below it. */
+const HEADING_LENGTH = 60;
 
 interface TaskDetailsProps {
   task: Task;
@@ -29,6 +32,11 @@ function TaskDetails({ task, sprint, isLocked, onDeleted }: TaskDetailsProps): R
   const { isLead } = useMe();
   return (
     <>
+      {task.title.length > HEADING_LENGTH && (
+        <Text variant="large" selectable>
+          {task.title}
+        </Text>
+      )}
       {isLocked ? (
         <Notice icon="lock-closed" text={t('tasks.locked', { sprint: sprint.name })} />
       ) : (
@@ -74,9 +82,9 @@ export function TaskSheet(): ReactElement {
 
   return (
     <>
-      {isFromLink && <Screen title={project?.name ?? t('common.appName')} subtitle={sprint?.name} />}
+      {isFromLink && <Screen wide title={project?.name ?? t('common.appName')} subtitle={sprint?.name} />}
       <Sheet
-        title={task?.title ?? t('tasks.one')}
+        title={task && task.title.length <= HEADING_LENGTH ? task.title : t('tasks.one')}
         subtitle={facts.filter(Boolean).join(' · ')}
         onClose={close}
       >

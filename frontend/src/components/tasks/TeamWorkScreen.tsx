@@ -1,14 +1,17 @@
+import { loadByPerson } from '@cockpit/core/rules/planning';
 import type { TeamWork } from '@cockpit/core/schemas/planning';
 import type { Task } from '@cockpit/core/schemas/tasks';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, CardGrid, Column, Divider, Loaded, Screen, Text } from '@/components/ui';
+import { useEveryonesLoad } from '@/hooks/useEveryonesLoad';
 import { useProject } from '@/hooks/useProjects';
 import { useRead } from '@/hooks/useRead';
+import { useToday } from '@/hooks/useToday';
 import { links } from '@/lib/links';
 import { FewAtATime } from '@/components/ui/FewAtATime';
-import { PersonLoadRow, useEveryonesLoad } from './PersonLoadRow';
+import { PersonLoadRow } from './PersonLoadRow';
 import { TaskRow } from './TaskRow';
 
 function TaskGroup({ title, tasks }: { title: string; tasks: Task[] }): ReactElement | null {
@@ -26,11 +29,15 @@ function TaskGroup({ title, tasks }: { title: string; tasks: Task[] }): ReactEle
   );
 }
 
-function People({ work }: { work: TeamWork }): ReactElement {
+function People({ work, projectId }: { work: TeamWork; projectId?: string }): ReactElement {
   const { t } = useTranslation();
+  // Today holds every active sprint's tasks with unsent edits laid over them, which the server's totals lack.
+  const tasks = useToday().data?.sprints.flatMap((view) =>
+    !projectId || view.sprint.projectId === projectId ? view.tasks : [],
+  );
   return (
     <CardGrid>
-      {useEveryonesLoad(work.loads).map((load) => {
+      {useEveryonesLoad(tasks ? loadByPerson(tasks) : work.loads).map((load) => {
         const isTheirs = ({ assigneeId }: Task): boolean => assigneeId === load.assigneeId;
         return (
           <Card key={load.assigneeId}>
@@ -57,7 +64,7 @@ export function TeamWorkScreen(): ReactElement {
       parent={links.projects}
       onRefresh={read.refetch}
     >
-      <Loaded read={read}>{(work) => <People work={work} />}</Loaded>
+      <Loaded read={read}>{(work) => <People work={work} projectId={projectId} />}</Loaded>
     </Screen>
   );
 }

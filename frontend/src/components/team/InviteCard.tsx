@@ -2,7 +2,8 @@ import type { Team } from '@cockpit/core/schemas/teams';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Badge, Button, Card, Column, Notice, Row, Text } from '@/components/ui';
+import { UnsentBadge } from '@/components/offline/UnsentBadge';
+import { Button, Card, Column, Notice, Row, Text } from '@/components/ui';
 import { useAction } from '@/hooks/useAction';
 import { saveNewInviteCode } from '@/hooks/useTeamEdits';
 import { useUnsent } from '@/hooks/useUnsentEdits';
@@ -44,7 +45,7 @@ export function InviteCard({ team, code }: { team: Team; code: string }): ReactE
         </Row>
         {isPending && (
           <Row>
-            <Badge tone="muted" icon="time-outline" text={t('common.pending')} />
+            <UnsentBadge />
           </Row>
         )}
         {problem && <Notice tone="danger" text={problem} />}

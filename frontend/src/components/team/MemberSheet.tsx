@@ -2,6 +2,7 @@ import { isLastLead } from '@cockpit/core/rules/members';
 import type { Member } from '@cockpit/core/schemas/teams';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { wrappable } from '@/components/account/wrappable';
 import { Button, Notice, Sheet, Text } from '@/components/ui';
 import { useAction } from '@/hooks/useAction';
 import { useMe } from '@/hooks/useMe';
@@ -40,7 +41,7 @@ export function MemberSheet({ member, onClose }: { member: Member; onClose(): vo
   }
 
   return (
-    <Sheet title={member.displayName} subtitle={member.email} onClose={onClose}>
+    <Sheet title={member.displayName} subtitle={wrappable(member.email)} onClose={onClose}>
       <Text>{t(`team.roleMeans.${member.role}`)}</Text>
       {isOnlyLead && !isAlone && <Notice text={t('team.members.onlyLead')} />}
       {problem && <Notice tone="danger" text={problem} />}

@@ -1,6 +1,7 @@
 import type { Member } from '@cockpit/core/schemas/teams';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { wrappable } from '@/components/account/wrappable';
 import { Avatar, Card, Column, ListRow, Section, Text } from '@/components/ui';
 import { useMe } from '@/hooks/useMe';
 import { useMembers } from '@/hooks/useMembers';
@@ -17,7 +18,7 @@ function MemberRow({ member, onOpen }: { member: Member; onOpen(): void }): Reac
       bare
       leading={<Avatar name={member.displayName} size={40} />}
       title={isSelf ? t('team.members.you', { name: member.displayName }) : member.displayName}
-      subtitle={member.email}
+      subtitle={wrappable(member.email)}
       badges={[member.role === 'lead' && { text: t('team.roles.lead'), tone: 'pink', icon: 'star' }]}
       isUnsent={useIsUnsent(member.id)}
       onPress={isLead || isSelf ? onOpen : undefined}

@@ -1,17 +1,19 @@
 import { profileRequest, type User } from '@cockpit/core/schemas/accounts';
 import { joinTeamRequest, newTeamRequest } from '@cockpit/core/schemas/teams';
-import { Redirect, useLocalSearchParams } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 import { codeStyles } from '@/components/account/SecretFields';
 import { SignInGate } from '@/components/account/SignInGate';
 import { SignOutButton } from '@/components/account/SignOutButton';
 import { WelcomeFrame } from '@/components/account/WelcomeFrame';
+import { wrappable } from '@/components/account/wrappable';
 import { SubmitButton, submitOnEnter, TextField } from '@/components/form';
 import { DeleteAccountButton } from '@/components/settings/DeleteAccountButton';
 import { Column, Divider, Loaded, Segments, Text } from '@/components/ui';
 import { useEditForm } from '@/hooks/useEditForm';
+import { useLinkFromAddress } from '@/hooks/useLinkFromAddress';
 import { useMeRead } from '@/hooks/useMe';
 import { changeMembership } from '@/hooks/useTeamEdits';
 import { useWorkspace } from '@/hooks/useWorkspace';
@@ -83,16 +85,22 @@ function TeamForm({ user }: { user: User }): ReactElement {
   );
 }
 
-function Onward(): ReactElement {
-  const [returnTo] = useState(useAccount.getState().returnTo);
-
-  return <Redirect href={returnTo && !returnTo.startsWith(links.teamSetup) ? returnTo : links.today} />;
+/** The link that waits for a team. It rides in the address too, so that it outlives a reload. */
+function usePendingLink(isWaiting: boolean): string | null {
+  const inAddress = useLinkFromAddress();
+  const [noted] = useState(useAccount.getState().returnTo);
+  const link = inAddress ?? (noted?.startsWith(links.teamSetup) ? null : noted);
+  useEffect(() => {
+    if (isWaiting && link && !inAddress) router.setParams({ next: link });
+  }, [isWaiting, link, inAddress]);
+  return link;
 }
 
 function TeamSetup(): ReactElement {
   const { t } = useTranslation();
   const read = useMeRead();
-  if (read.data?.team) return <Onward />;
+  const link = usePendingLink(read.data?.team === null);
+  if (read.data?.team) return <Redirect href={link ?? links.today} />;
   return (
     <WelcomeFrame icon="people" title={t('team.setup.title')} subtitle={t('team.setup.subtitle')}>
       <Loaded read={read}>{({ user }) => <TeamForm user={user} />}</Loaded>
@@ -100,7 +108,7 @@ function TeamSetup(): ReactElement {
       <Column>
         {read.data && (
           <Text variant="meta" centered>
-            {t('team.setup.signedInAs', { email: read.data.user.email })}
+            {t('team.setup.signedInAs', { email: wrappable(read.data.user.email) })}
           </Text>
         )}
         <SignOutButton />

@@ -37,9 +37,14 @@ export const MessageBubble = memo(function MessageBubble({
   return (
     <Row gap="none" style={isOwn && styles.own}>
       <Bubble isOwn={isOwn}>
-        <Text variant="meta" color="body">
-          {t('threads.byline', { name: isOwn ? t('threads.you') : authorName, time })}
-        </Text>
+        <Row wrap gap="none" style={styles.byline}>
+          <Text variant="tag" color="body" numberOfLines={1}>
+            {isOwn ? t('threads.you') : authorName}
+          </Text>
+          <Text variant="meta" color="body">
+            {time}
+          </Text>
+        </Row>
         <Text variant="large" color={isUnsent ? 'muted' : 'white'} selectable>
           {body}
         </Text>
@@ -65,6 +70,7 @@ export const MessageBubble = memo(function MessageBubble({
 });
 
 const styles = StyleSheet.create({
+  byline: { columnGap: space.sm },
   own: { flexDirection: 'row-reverse' },
   link: {
     flexDirection: 'row',

@@ -34,6 +34,15 @@ export function SideBySide({ children, gap = 'xxl' }: Pick<GroupProps, 'children
   );
 }
 
+/** Columns that fill a `fixed` screen, each scrolling by itself. */
+export function Panes({ children }: Pick<GroupProps, 'children'>): ReactElement {
+  return (
+    <Column fill gap="lg" style={styles.panes}>
+      {children}
+    </Column>
+  );
+}
+
 /** Cards in one column on a phone, and dealt into two on a wide screen. */
 export function CardGrid({ children }: Pick<GroupProps, 'children'>): ReactElement {
   const cards = Children.toArray(children);
@@ -59,6 +68,7 @@ const gaps = StyleSheet.create(
 const styles = StyleSheet.create({
   fill: { flex: 1, minWidth: 0 },
   row: { flexDirection: 'row', alignItems: 'center' },
+  panes: { flexDirection: 'row' },
   wrap: { flexWrap: 'wrap' },
   spread: { justifyContent: 'space-between' },
   top: { alignItems: 'flex-start' },

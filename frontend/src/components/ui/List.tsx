@@ -5,21 +5,25 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { later } from '@/components/shell/later';
+import { useIsWide } from '@/hooks/useIsWide';
 import type { PagedRead } from '@/hooks/usePagedRead';
 import { space } from '@/theme';
 import { Button } from './Button';
 import { Column } from './Layout';
 import { Loaded } from './Loaded';
+import { rowAt, tabsInRowOrder } from './tabOrder';
 
 const FlashList = later('FlashList');
 
-export interface ListProps<Item> extends Omit<FlashListProps<Item>, 'data' | 'renderItem' | 'children'> {
+interface ListProps<Item> extends Omit<FlashListProps<Item>, 'data' | 'renderItem' | 'children'> {
   ref?: Ref<FlashListRef<Item>>;
   items: readonly Item[];
   renderRow(item: Item, index: number): ReactElement;
   /** Scrolls with the rows. Pass an element, never a component, or its inputs lose focus. */
   header?: ReactNode;
   empty?: ReactNode;
+  /** Makes it a grid with this many cards a row on a phone, and twice as many on a wide screen. */
+  perRow?: number;
 }
 
 /** A long list that draws only the rows in view. It goes in a `fixed` screen. */
@@ -28,21 +32,30 @@ export function List<Item extends { id: string }>({
   renderRow,
   header,
   empty,
+  perRow,
   ...rest
 }: ListProps<Item>): ReactElement {
   const { bottom } = useSafeAreaInsets();
+  const isWide = useIsWide();
   return (
-    <FlashList
-      data={items}
-      keyExtractor={({ id }) => id}
-      renderItem={({ item, index }) => <View style={styles.row}>{renderRow(item, index)}</View>}
-      ListHeaderComponent={header ? <Column style={styles.row}>{header}</Column> : null}
-      ListEmptyComponent={<>{empty}</>}
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={{ paddingBottom: space.md + bottom }}
-      {...rest}
-    />
+    <View style={styles.list} {...tabsInRowOrder}>
+      <FlashList
+        data={items}
+        numColumns={perRow && perRow * (isWide ? 2 : 1)}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item, index }) => (
+          <View style={styles.cell} {...rowAt(index)}>
+            {renderRow(item, index)}
+          </View>
+        )}
+        ListHeaderComponent={header ? <Column style={styles.cell}>{header}</Column> : null}
+        ListEmptyComponent={<View style={styles.cell}>{empty}</View>}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={{ paddingTop: space.xs, paddingBottom: space.md + bottom }}
+        {...rest}
+      />
+    </View>
   );
 }
 
@@ -71,10 +84,18 @@ export function PagedList<Item extends { id: string }>({
       empty={<Loaded read={read}>{() => empty}</Loaded>}
       onEndReached={read.loadMore}
       onEndReachedThreshold={1}
-      ListFooterComponent={<ShowMore read={read} />}
+      ListFooterComponent={
+        <View style={styles.cell}>
+          <ShowMore read={read} />
+        </View>
+      }
       {...rest}
     />
   );
 }
 
-const styles = StyleSheet.create({ row: { paddingBottom: space.md } });
+// The list reaches a little beyond its cards, which gives a grid its gutters and keeps focus rings whole.
+const styles = StyleSheet.create({
+  list: { flex: 1, marginTop: -space.xs, marginHorizontal: -space.md / 2 },
+  cell: { paddingHorizontal: space.md / 2, paddingBottom: space.md },
+});

@@ -3,6 +3,7 @@ import { use, useState, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Platform, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StatusBanner } from '@/components/offline/StatusBanner';
+import { usePageTitle } from '@/hooks/usePageTitle';
 import { WorkspaceContext } from '@/hooks/useWorkspace';
 import { colors, sizes, space } from '@/theme';
 import { Gradient } from './Gradient';
@@ -50,6 +51,7 @@ export function Screen({
   const bottom = use(BottomTabBarHeightContext) === undefined ? insets.bottom : 0;
   const isSignedIn = use(WorkspaceContext) !== null;
   const refreshControl = usePullToRefresh(onRefresh);
+  usePageTitle(title, header.subtitle);
   const column = [styles.column, wide && styles.wide];
   const isHeaderPinned = fixed || (Boolean(header.parent) && !headerExtra);
   const heading = title !== undefined && (

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useBinding, type Bound } from '@/components/form';
-import { ReleasePicker } from '@/components/releases/ReleasePicker';
 import { Notice } from '@/components/ui';
+import { ReleasePicker } from './ReleasePicker';
 
 export function ReleaseField<Typed extends FieldValues>({
   projectId,

@@ -1,0 +1,2 @@
+/** Only a browser has a tab to name. */
+export function usePageTitle(..._parts: (string | undefined)[]): void {}
