@@ -124,7 +124,7 @@ test('Today, a form, the board and a task’s sheet work with the keyboard alone
   await expect(sheet).toHaveCount(0);
   await expect(button(page, 'Add spend')).toBeFocused();
 
-  await activate(button(page, /^(Open the board|Board)$/));
+  await activate(button(page, /^Board$/));
   await typeAndEnter('New task', 'Seat map');
   await activate(button(page, 'Start Seat map'));
   await activate(page.getByRole('tab', { name: 'Doing 1' }), 'Space');

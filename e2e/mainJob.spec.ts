@@ -50,7 +50,7 @@ test('two people take the built server from nothing to a moving chart, which out
     await milo.getByRole('tab', { name: 'Join' }).click();
     await fill(milo, 'Invite code', ` ${inviteCode.toLowerCase()} `);
     await press(milo, 'Join team');
-    await press(milo, 'Open the board');
+    await press(milo, 'Board');
     await press(milo, 'Start Seat map');
     await milo.getByRole('tab', { name: 'Doing 1' }).click();
     await press(milo, 'Finish Seat map');

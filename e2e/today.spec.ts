@@ -128,7 +128,7 @@ test('with several sprints, the chosen one is remembered', async ({ server, open
 const standings = [
   ['not begun', { startDate: '2027-03-08', endDate: '2027-03-19' }, 0, /^Begins Mon,? 8 Mar/],
   ['overrun', { startDate: '2027-02-15', endDate: '2027-02-26' }, 5, /^Past its end, with 15 points left/],
-  ['beyond plan', {}, 23, /^3 points beyond plan · 0% of budget for 115%/],
+  ['beyond plan', {}, 23, /^3 points beyond plan · 115%/],
   ['zero total', { committedPoints: 0, budgetTotal: '0' }, 0, /^No points committed$/],
   [
     'very long',

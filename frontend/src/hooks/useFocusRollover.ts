@@ -1,15 +1,14 @@
 import { rollover } from '@cockpit/core/rules/focus';
+import type { Today } from '@cockpit/core/schemas/today';
 import { useLayoutEffect, useRef } from 'react';
 import { useClock } from '@/store/clock';
 import { carryOver } from './useFocusEdits';
-import { useToday } from './useToday';
 
 /**
  * Carries items over whenever some wait and today has room. That one condition covers launch, a return to the
  * foreground and midnight, with or without a network. It acts before the frame is drawn.
  */
-export function useFocusRollover(): void {
-  const today = useToday().data;
+export function useFocusRollover(today: Today | undefined): void {
   const date = useClock(({ deviceDay }) => deviceDay);
   const lastAsked = useRef('');
 

@@ -1,10 +1,10 @@
 import type { Day } from '@cockpit/core/rules/dates';
 import type { SprintView } from '@cockpit/core/schemas/sprintView';
 import { useRef, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, type ViewProps, type ViewStyle } from 'react-native';
 import { ChartArea } from '@/components/charts/ChartArea';
 import { formatDay, formatDayRange } from '@/lib/format';
+import { t } from '@/lib/i18n';
 import { burndownChartData } from './burndownSeries';
 import { DayDetail } from './DayDetail';
 import { formatTenths, type Verdict } from './verdict';
@@ -23,7 +23,6 @@ const scrubbable =
 
 /** A tap, a sideways drag, the arrow keys or a screen reader's swipe picks a day. An upward drag still scrolls. */
 export function BurndownChart({ view, verdict }: { view: SprintView; verdict: Verdict }): ReactElement {
-  const { t } = useTranslation();
   const { sprint, burndown } = view;
   const { days } = burndown;
   const [selectedDay, setSelectedDay] = useState<Day | null>(null);
@@ -38,7 +37,8 @@ export function BurndownChart({ view, verdict }: { view: SprintView; verdict: Ve
     tabIndex: 0,
     style: scrubbable,
     'aria-label': t('burndown.chart.summary', {
-      ...burndown,
+      total: burndown.total,
+      remaining: burndown.remaining,
       dates: formatDayRange(sprint.startDate, sprint.endDate),
       verdict: verdict.headline,
     }),

@@ -2,12 +2,12 @@ import { signedPoints } from '@cockpit/core/rules/changeRequests';
 import { latest, type Day } from '@cockpit/core/rules/dates';
 import type { Burndown, SprintView } from '@cockpit/core/schemas/sprintView';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { EntryRow } from '@/components/history/EntryRow';
 import { FewAtATime } from '@/components/ui/FewAtATime';
 import { Column, Divider, IconButton, ListRow, Row, ShowMore, Text } from '@/components/ui';
 import { useDayRevisions } from '@/hooks/useHistory';
 import { formatDay } from '@/lib/format';
+import { t } from '@/lib/i18n';
 import { openItem } from '@/lib/links';
 import { formatPoints, formatTenths } from './verdict';
 
@@ -19,7 +19,6 @@ interface DayDetailProps {
 }
 
 function DayMoves({ view, date }: { view: SprintView; date: Day }): ReactElement {
-  const { t } = useTranslation();
   const countsHere = (day: Day | null): boolean =>
     day !== null && latest(day, view.sprint.startDate) === date;
   const finished = (view.snapshot?.done ?? view.tasks).filter(({ doneOn }) => countsHere(doneOn));
@@ -67,7 +66,6 @@ function DayMoves({ view, date }: { view: SprintView; date: Day }): ReactElement
 }
 
 export function DayDetail({ view, day, onStep, onClose }: DayDetailProps): ReactElement {
-  const { t } = useTranslation();
   const { days } = view.burndown;
   const isFuture = day.remaining === null;
   return (

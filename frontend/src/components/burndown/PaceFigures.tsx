@@ -1,9 +1,9 @@
 import type { Day } from '@cockpit/core/rules/dates';
 import type { Pace } from '@cockpit/core/rules/pace';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Column, Row, Text } from '@/components/ui';
 import { formatDay } from '@/lib/format';
+import { t } from '@/lib/i18n';
 import type { TextColor } from '@/theme';
 import { formatTenths } from './verdict';
 
@@ -29,7 +29,6 @@ function PaceFigure({
 }
 
 export function PaceFigures({ pace, endDate }: { pace: Pace; endDate: Day }): ReactElement {
-  const { t } = useTranslation();
   const { workingDaysLeft, neededPace, forecast } = pace;
   const finish = forecast?.finishDay
     ? formatDay(forecast.finishDay)

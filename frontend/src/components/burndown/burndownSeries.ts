@@ -1,7 +1,8 @@
 import type { Forecast } from '@cockpit/core/rules/pace';
 import { workingDayTest } from '@cockpit/core/rules/workingDays';
 import type { SprintView } from '@cockpit/core/schemas/sprintView';
-import type { ChartData, Series } from '@/components/charts/DayChart';
+import type { ChartData } from '@/components/charts/ChartArea';
+import type { Series } from '@/components/charts/ChartLines';
 import { t } from '@/lib/i18n';
 
 /** From today's point down to zero at the pace so far, with today's work counted by tomorrow. */

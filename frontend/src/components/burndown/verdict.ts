@@ -35,13 +35,13 @@ export function formatPoints(value: number): string {
 }
 
 function spendAgainstWork({ budget, burndown: { progressPct: work } }: SprintView): string | null {
-  if (!budget) return work === null ? null : t('burndown.verdict.workOnly', { work });
+  if (!budget?.pct) return !work ? null : t('burndown.verdict.workOnly', { work });
   return work === null
     ? t('burndown.verdict.budgetOnly', { budget: budget.pct })
     : t('burndown.verdict.budgetForWork', { budget: budget.pct, work });
 }
 
-export function verdictOn(view: SprintView): Verdict {
+function judge(view: SprintView): Verdict {
   const pace = computePace(view);
   const standing = standingOf(view, pace);
   const points = formatPoints(standing === pace.verdict ? pace.gap : Math.abs(view.burndown.remaining));
@@ -58,4 +58,13 @@ export function verdictOn(view: SprintView): Verdict {
     icon,
     tone,
   };
+}
+
+// The header, the switcher and the card all ask about the same view.
+const verdicts = new WeakMap<SprintView, Verdict>();
+
+export function verdictOn(view: SprintView): Verdict {
+  const verdict = verdicts.get(view) ?? judge(view);
+  verdicts.set(view, verdict);
+  return verdict;
 }

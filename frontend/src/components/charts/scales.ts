@@ -1,4 +1,7 @@
+import { formatNumber } from '@/lib/format';
+
 const MOST_STEPS = 5;
+const DIGIT_WIDTH = 7;
 
 /** Round, evenly spaced values that take in 0 and everything from `low` to `high`. */
 export function axisTicks(low: number, high: number): number[] {
@@ -21,11 +24,17 @@ export interface Plot {
   dayAt(offset: number): number;
 }
 
-export function layOutPlot(
-  box: Pick<Plot, 'left' | 'right' | 'top' | 'bottom'>,
-  dayCount: number,
-  ticks: number[],
-): Plot {
+export interface PlotSize {
+  width: number;
+  height: number;
+  dayCount: number;
+  ticks: number[];
+}
+
+/** Leaves room for the axes' labels. */
+export function layOutPlot({ width, height, dayCount, ticks }: PlotSize): Plot {
+  const widest = Math.max(...[ticks[0], ticks.at(-1)].map((tick = 0) => formatNumber(tick).length));
+  const box = { left: widest * DIGIT_WIDTH + 8, right: width - 6, top: 24, bottom: height - 22 };
   const dayWidth = (box.right - box.left) / dayCount;
   const [low = 0, high = 1] = [ticks[0], ticks.at(-1)];
   return {

@@ -1,9 +1,9 @@
 import { openItemFor } from '@cockpit/core/rules/focus';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui';
 import { addFocusItem } from '@/hooks/useFocusEdits';
 import { useToday } from '@/hooks/useToday';
+import { t } from '@/lib/i18n';
 import { explainProblem } from '@/lib/problems';
 import { showSnack } from '@/store/snackbar';
 
@@ -14,7 +14,6 @@ interface AddToFocusButtonProps {
 }
 
 export function AddToFocusButton({ refType, refId, text }: AddToFocusButtonProps): ReactElement {
-  const { t } = useTranslation();
   const list = useToday().data ?? { focus: [], waiting: [] };
   const isListed = openItemFor(list, refId) !== undefined;
   const add = (): Promise<void> =>

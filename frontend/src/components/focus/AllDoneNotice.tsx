@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Animated, Easing, Platform, StyleSheet, View } from 'react-native';
 import { Notice } from '@/components/ui';
+import { t } from '@/lib/i18n';
 import { feel } from '@/services/haptics';
 import { colors } from '@/theme';
 
@@ -48,7 +48,6 @@ function SparkBurst({ setBursting }: { setBursting(isBursting: boolean): void })
 
 /** Sparks fly when the last item is ticked, not when the screen opens on a finished list. */
 export function AllDoneNotice({ isShown }: { isShown: boolean }): ReactElement | null {
-  const { t } = useTranslation();
   const wasShown = useRef(isShown);
   const [isBursting, setBursting] = useState(false);
 

@@ -1,12 +1,15 @@
 import type { FocusItem } from '@cockpit/core/schemas/focus';
+import type { Project } from '@cockpit/core/schemas/projects';
+import type { Task } from '@cockpit/core/schemas/tasks';
 import { memo, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card, Column, Icon, Tap, Text } from '@/components/ui';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useUnsent } from '@/hooks/useUnsentEdits';
+import { t } from '@/lib/i18n';
 import { feel } from '@/services/haptics';
 import { space, tints } from '@/theme';
+import { describeTask } from './describeTask';
 
 export interface FocusRowActions {
   toggle(item: FocusItem): void;
@@ -16,21 +19,27 @@ export interface FocusRowActions {
 
 interface FocusRowProps {
   item: FocusItem;
-  /** What it is linked to, or nothing. */
-  note: string;
+  task: Task | undefined;
+  projects: Project[] | undefined;
   isFirst: boolean;
   isLast: boolean;
   handle: ReactNode;
   actions: FocusRowActions;
 }
 
+/** What it is linked to. */
+function notesOn({ item, task, projects }: FocusRowProps): string[] {
+  if (!task) return item.refType === 'free' ? [] : [t(`focus.kinds.${item.refType}`)];
+  const isDoneForToday = item.done && task.status !== 'done';
+  return [describeTask(task, projects), ...(isDoneForToday ? [t('focus.kinds.doneForToday')] : [])];
+}
+
 /** Its props stay the same through a tick of another row, so only the ticked one is drawn again. */
 export const FocusRow = memo(function FocusRow(props: FocusRowProps): ReactElement {
-  const { item, note, isFirst, isLast, handle, actions } = props;
-  const { t } = useTranslation();
+  const { item, isFirst, isLast, handle, actions } = props;
   const isOffline = useIsOffline();
   const isUnsent = useUnsent((edits) => isOffline && edits.some(({ input }) => input.id === item.id));
-  const notes = [note, isUnsent && t('common.pending')].filter(Boolean);
+  const notes = [...notesOn(props), isUnsent && t('common.pending')].filter(Boolean);
   const moves = [
     ...(isFirst ? [] : [{ name: 'moveUp', label: t('focus.item.moveUp') }]),
     ...(isLast ? [] : [{ name: 'moveDown', label: t('focus.item.moveDown') }]),

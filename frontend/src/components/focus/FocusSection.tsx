@@ -1,15 +1,14 @@
 import type { FocusItem } from '@cockpit/core/schemas/focus';
 import type { Today } from '@cockpit/core/schemas/today';
 import { useLayoutEffect, useMemo, useRef, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { later } from '@/components/shell/later';
 import { Button, Card, Icon, Row, Section, Text } from '@/components/ui';
 import { clearDoneItems, linkedTask, moveFocusItem, toggleFocusItem } from '@/hooks/useFocusEdits';
 import { useProjects } from '@/hooks/useProjects';
+import { t } from '@/lib/i18n';
 import { sizes } from '@/theme';
 import { AllDoneNotice } from './AllDoneNotice';
-import { describeTask } from './describeTask';
 import { FocusRow, type FocusRowActions } from './FocusRow';
 import { QuickAdd } from './QuickAdd';
 import { SortableRows } from './SortableRows';
@@ -39,22 +38,12 @@ function useRowActions(
 }
 
 export function FocusSection({ today }: { today: Today }): ReactElement {
-  const { t } = useTranslation();
   const { focus } = today;
   const [openId, setOpenId] = useState<string | null>(null);
   const opened = focus.find(({ id }) => id === openId);
   const done = focus.filter((item) => item.done).length;
   const projects = useProjects().data?.items;
   const actions = useRowActions(today, setOpenId);
-
-  function noteOn(item: FocusItem): string {
-    const task = linkedTask(today, item)?.task;
-    if (!task) return item.refType === 'free' ? '' : t(`focus.kinds.${item.refType}`);
-    const isDoneForToday = item.done && task.status !== 'done';
-    return [describeTask(task, projects), ...(isDoneForToday ? [t('focus.kinds.doneForToday')] : [])].join(
-      ' · ',
-    );
-  }
 
   const summary = (
     <Row style={styles.summary}>
@@ -79,7 +68,8 @@ export function FocusSection({ today }: { today: Today }): ReactElement {
           renderRow={(item, index, handle) => (
             <FocusRow
               item={item}
-              note={noteOn(item)}
+              task={linkedTask(today, item)?.task}
+              projects={projects}
               isFirst={index === 0}
               isLast={index === focus.length - 1}
               handle={handle}

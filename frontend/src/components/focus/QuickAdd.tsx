@@ -2,10 +2,10 @@ import { refusalToAdd } from '@cockpit/core/rules/focus';
 import { limits } from '@cockpit/core/rules/limits';
 import type { Today } from '@cockpit/core/schemas/today';
 import { useDeferredValue, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, Column, Composer, Icon, Notice, Tap, Text } from '@/components/ui';
 import { addFocusItem, type FocusDraft } from '@/hooks/useFocusEdits';
+import { t } from '@/lib/i18n';
 import { explainProblem } from '@/lib/problems';
 import { colors, radius, space } from '@/theme';
 import { useSuggestions } from './useSuggestions';
@@ -19,7 +19,6 @@ interface SuggestionsProps {
 }
 
 function Suggestions({ today, typed, onAdded }: SuggestionsProps): ReactElement {
-  const { t } = useTranslation();
   const suggestions = useSuggestions(today, typed);
   const [isExpanded, setExpanded] = useState(false);
   const [refused, setRefused] = useState<{ reason: string; listLength: number } | null>(null);
@@ -74,7 +73,6 @@ function Suggestions({ today, typed, onAdded }: SuggestionsProps): ReactElement 
 }
 
 export function QuickAdd({ today }: { today: Today }): ReactElement {
-  const { t } = useTranslation();
   const suggestedFrom = useDeferredValue(today);
   return (
     <Composer

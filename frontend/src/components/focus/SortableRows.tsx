@@ -1,5 +1,6 @@
-import { lazy, Suspense, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { create } from 'zustand';
 import { whenSettled } from '@/lib/whenSettled';
 import { Grip, ROW_GAP, type RowsProps } from './rowParts';
 
@@ -16,19 +17,15 @@ function StillRows({ items, renderRow }: RowsProps): ReactElement {
 }
 
 // The gesture libraries are large, so the list is usable before they arrive, and if they never do.
-const DraggableRows = lazy(() =>
-  whenSettled()
-    .then(() => import('./DraggableRows'))
-    .then(
-      (loaded) => ({ default: loaded.DraggableRows }),
-      () => ({ default: StillRows }),
-    ),
-);
+const useRows = create(() => ({ Rows: StillRows }));
+
+async function addDragging(): Promise<void> {
+  await whenSettled();
+  useRows.setState({ Rows: (await import('./DraggableRows')).DraggableRows });
+}
 
 export function SortableRows<Item extends { id: string }>(props: RowsProps<Item>): ReactElement {
-  return (
-    <Suspense fallback={<StillRows {...props} />}>
-      <DraggableRows {...props} />
-    </Suspense>
-  );
+  const Rows = useRows((state) => state.Rows);
+  useEffect(() => void addDragging().catch(() => undefined), []);
+  return <Rows {...props} />;
 }

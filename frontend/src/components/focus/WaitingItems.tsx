@@ -1,12 +1,11 @@
 import type { FocusList } from '@cockpit/core/schemas/focus';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Card, IconButton, ListRow, Text } from '@/components/ui';
 import { removeFocusItem } from '@/hooks/useFocusEdits';
 import { formatDay } from '@/lib/format';
+import { t } from '@/lib/i18n';
 
 export function WaitingItems({ list }: { list: FocusList }): ReactElement | null {
-  const { t } = useTranslation();
   if (list.waiting.length === 0) return null;
   return (
     <Card tone="muted">

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Icon, type IconName } from '@/components/ui/Icon';
@@ -8,6 +7,7 @@ import { Tap } from '@/components/ui/Tap';
 import { Text } from '@/components/ui/Text';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useWorkspace } from '@/hooks/useWorkspace';
+import { t } from '@/lib/i18n';
 import { links } from '@/lib/links';
 import { uploadLaneOf } from '@/lib/uploads';
 import { space, tints, type Tone } from '@/theme';
@@ -47,7 +47,6 @@ function Strip({ tone, icon, title, detail, opensOutbox }: StripProps): ReactEle
 
 /** Says when what is on screen is not what the server has, or can't be kept. */
 export function StatusBanner(): ReactElement {
-  const { t } = useTranslation();
   const workspace = useWorkspace();
   const { queue, persistence, demo } = workspace;
   const isOffline = useIsOffline();

@@ -18,17 +18,23 @@ import { useAccount } from '@/store/account';
 function BackgroundWork(): null {
   useMembers();
   useProjects();
-  useFocusRollover();
   useCalendarFollowUp();
   useUploadLane();
   useNotifications();
-  const isShown = useToday().status !== 'loading';
-  useEffect(() => (isShown ? noteFirstScreenShown() : undefined), [isShown]);
   useEffect(() => useAccount.setState({ returnTo: null }), []);
   return null;
 }
 
-/** Asks for Today beside the user, not after. */
+/** Apart from the rest, since every tick renders it. */
+function TodayUpkeep(): null {
+  const { data, status } = useToday();
+  const isShown = status !== 'loading';
+  useFocusRollover(data);
+  useEffect(() => (isShown ? noteFirstScreenShown() : undefined), [isShown]);
+  return null;
+}
+
+/** Asks for Today beside the user, not after, as after a sign-in. */
 function HeadStart(): null {
   useToday();
   useProjects();
@@ -58,6 +64,7 @@ function SignedIn(): ReactElement {
         <Stack.Screen name="task/[id]" options={{ presentation: 'transparentModal', animation: 'none' }} />
       </Stack>
       {hasPainted && <BackgroundWork />}
+      {hasPainted && <TodayUpkeep />}
     </TeammateContext>
   );
 }

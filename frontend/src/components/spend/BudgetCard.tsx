@@ -2,10 +2,10 @@ import { budgetOutlook, sumSpend } from '@cockpit/core/rules/budget';
 import { fromMinorUnits } from '@cockpit/core/rules/money';
 import type { Budget, SprintView } from '@cockpit/core/schemas/sprintView';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Ring } from '@/components/charts/Ring';
 import { Badge, Card, Column, Meter, Row, Text, type IconName } from '@/components/ui';
 import { formatMoney, formatPercent } from '@/lib/format';
+import { t } from '@/lib/i18n';
 import type { Tone } from '@/theme';
 import { SpendActions } from './SpendActions';
 
@@ -34,7 +34,6 @@ function BudgetFigures({
   view: SprintView;
   budget: Budget;
 }): ReactElement {
-  const { t } = useTranslation();
   const look = levelLooks[budget.level];
   const money = (amount: string): string => formatMoney(amount, sprint.currency, { whole: true });
   const { left, over, projected, projectedOver } = budgetOutlook(budget, burndown, sprint.currency);
@@ -87,7 +86,6 @@ export const BudgetCard = memo(function BudgetCard({
   view: SprintView;
   inLedger?: boolean;
 }): ReactElement {
-  const { t } = useTranslation();
   const { budget, spend } = view;
   const { currency } = view.sprint;
   return (

@@ -1,11 +1,11 @@
 import type { SprintView } from '@cockpit/core/schemas/sprintView';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { later } from '@/components/shell/later';
 import { Button, Row } from '@/components/ui';
 import { useMe } from '@/hooks/useMe';
+import { t } from '@/lib/i18n';
 import { links } from '@/lib/links';
 
 const SpendSheet = later('SpendSheet');
@@ -17,7 +17,6 @@ export function SpendActions({
   view: SprintView;
   inLedger?: boolean;
 }): ReactElement | null {
-  const { t } = useTranslation();
   const { isLead } = useMe();
   const [isAdding, setAdding] = useState(false);
   if (inLedger && !isLead) return null;

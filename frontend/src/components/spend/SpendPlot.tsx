@@ -2,15 +2,13 @@ import { cumulativeSpend } from '@cockpit/core/rules/budget';
 import { latest } from '@cockpit/core/rules/dates';
 import type { SprintView } from '@cockpit/core/schemas/sprintView';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ChartArea } from '@/components/charts/ChartArea';
-import type { ChartData } from '@/components/charts/DayChart';
+import { ChartArea, type ChartData } from '@/components/charts/ChartArea';
 import { Card } from '@/components/ui';
 import { formatDayRange, formatMoney } from '@/lib/format';
+import { t } from '@/lib/i18n';
 
 /** Spend dated before the sprint is there from the start, and spend dated after it counts on the last day. */
 export function SpendPlot({ view }: { view: SprintView }): ReactElement {
-  const { t } = useTranslation();
   const { sprint, budget, today } = view;
   const { days } = view.burndown;
   const totals = cumulativeSpend(view.spend, sprint.currency);

@@ -1,11 +1,11 @@
 import type { SpendEntry } from '@cockpit/core/schemas/spend';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ListRow } from '@/components/ui';
 import { useMe } from '@/hooks/useMe';
 import { useMembers } from '@/hooks/useMembers';
 import { useIsUnsent } from '@/hooks/useUnsentEdits';
 import { formatDay, formatMoney } from '@/lib/format';
+import { t } from '@/lib/i18n';
 
 export function latestFirst(spend: readonly SpendEntry[]): SpendEntry[] {
   return [...spend].sort((a, b) => Date.parse(b.date) - Date.parse(a.date) || b.seq - a.seq);
@@ -18,7 +18,6 @@ interface SpendRowProps {
 }
 
 export function SpendRow({ entry, currency, onEdit }: SpendRowProps): ReactElement {
-  const { t } = useTranslation();
   const { isLead } = useMe();
   const byline = t('spend.entryLine', {
     date: formatDay(entry.date, 'medium'),

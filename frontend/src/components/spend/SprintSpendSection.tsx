@@ -1,8 +1,8 @@
 import type { SpendEntry } from '@cockpit/core/schemas/spend';
 import type { SprintView } from '@cockpit/core/schemas/sprintView';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Section } from '@/components/ui';
+import { t } from '@/lib/i18n';
 import { BudgetCard } from './BudgetCard';
 import { latestFirst, SpendRow } from './SpendRow';
 import { SpendSheet } from './SpendSheet';
@@ -10,7 +10,6 @@ import { SpendSheet } from './SpendSheet';
 const LATEST_SHOWN = 3;
 
 export function SprintSpendSection({ view }: { view: SprintView }): ReactElement {
-  const { t } = useTranslation();
   const [edited, setEdited] = useState<SpendEntry | null>(null);
   return (
     <Section title={t('spend.title')} icon="wallet">

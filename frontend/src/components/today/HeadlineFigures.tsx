@@ -1,15 +1,14 @@
 import type { SprintView } from '@cockpit/core/schemas/sprintView';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { verdictOn } from '@/components/burndown/verdict';
 import { levelLooks } from '@/components/spend/BudgetCard';
 import { Column, Icon, Row, Text, type IconName } from '@/components/ui';
 import { formatNumber, formatPercent } from '@/lib/format';
+import { t } from '@/lib/i18n';
 import { colors, radius, space } from '@/theme';
 
 function Tile({ value, label, icon }: { value: string; label: string; icon?: IconName }): ReactElement {
-  const { t } = useTranslation();
   return (
     <Column
       fill
@@ -34,7 +33,6 @@ function Tile({ value, label, icon }: { value: string; label: string; icon?: Ico
 
 /** The three numbers and the one sentence that say how a sprint stands. */
 export const HeadlineFigures = memo(function HeadlineFigures({ view }: { view: SprintView }): ReactElement {
-  const { t } = useTranslation();
   const { budget, burndown } = view;
   const { remaining } = burndown;
   const { sentence, icon, pace } = verdictOn(view);

@@ -1,12 +1,11 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/ui';
 import { useMe } from '@/hooks/useMe';
+import { t } from '@/lib/i18n';
 import { links } from '@/lib/links';
 
 export function NoSprint(): ReactElement {
-  const { t } = useTranslation();
   const { isLead } = useMe();
   return (
     <EmptyState

@@ -1,11 +1,11 @@
 import type { SprintView } from '@cockpit/core/schemas/sprintView';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { verdictOn } from '@/components/burndown/verdict';
 import { Column, Icon, Row, Tap, Text } from '@/components/ui';
 import { useProject } from '@/hooks/useProjects';
 import { formatPercent } from '@/lib/format';
+import { t } from '@/lib/i18n';
 import { colors, radius, space } from '@/theme';
 
 interface SummaryProps {
@@ -19,7 +19,6 @@ const SprintSummaryRow = memo(function SprintSummaryRow({
   isChosen,
   onChoose,
 }: SummaryProps): ReactElement {
-  const { t } = useTranslation();
   const { sprint, burndown, budget } = view;
   const { headline, icon, tone } = verdictOn(view);
   const project = useProject(sprint.projectId)?.name;
@@ -51,7 +50,6 @@ interface SprintSwitcherProps extends Pick<SummaryProps, 'onChoose'> {
 }
 
 export function SprintSwitcher({ sprints, chosenId, onChoose }: SprintSwitcherProps): ReactElement {
-  const { t } = useTranslation();
   return (
     <Row wrap gap="xs" role="radiogroup" aria-label={t('today.activeSprints')} style={styles.track}>
       {sprints.map((view) => (

@@ -1,72 +1,75 @@
 import type { SprintView } from '@cockpit/core/schemas/sprintView';
 import type { Today } from '@cockpit/core/schemas/today';
 import { router } from 'expo-router';
-import { useDeferredValue, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { BurndownCard } from '@/components/burndown/BurndownCard';
-import { FocusSection } from '@/components/focus/FocusSection';
-import { BudgetCard } from '@/components/spend/BudgetCard';
-import { Column, Loaded, Screen, SideBySide } from '@/components/ui';
-import { useIsWide } from '@/hooks/useIsWide';
+import { createContext, memo, use, useDeferredValue, type ReactElement, type ReactNode } from 'react';
+import { Column, Loaded, Screen } from '@/components/ui';
 import { useMe } from '@/hooks/useMe';
 import { usePreference } from '@/hooks/usePreference';
 import { useProject } from '@/hooks/useProjects';
+import type { Read } from '@/hooks/useRead';
 import { useToday } from '@/hooks/useToday';
+import { t } from '@/lib/i18n';
 import { links } from '@/lib/links';
-import { AroundTheTeam, ComingUp } from './TeamSections';
 import { HeadlineFigures } from './HeadlineFigures';
-import { NoSprint } from './NoSprint';
 import { SprintSwitcher } from './SprintSwitcher';
+import { TodayColumns } from './TodayColumns';
 
-function TodayColumns({ today, view }: { today: Today; view: SprintView | undefined }): ReactElement {
-  const isWide = useIsWide();
-  // The chart and the focus list paint first, at launch and after each tick.
-  const rest = useDeferredValue<Today | null>(today, null);
-  const budgeted = useDeferredValue(view);
-  const comingUp = rest && <ComingUp nextDemo={rest.nextDemo} />;
+interface Shown {
+  read: Read<Today>;
+  view: SprintView | undefined;
+  choose(sprintId: string): void;
+}
+
+// The figures pass the frame by context, so that a tick doesn't render the header and the scroll view again.
+const ShownContext = createContext<Shown | null>(null);
+
+function Headline(): ReactNode {
+  const view = use(ShownContext)?.view;
+  return view && <HeadlineFigures view={view} />;
+}
+
+function Body(): ReactElement {
+  const { read, view, choose } = use(ShownContext) as Shown;
+  const sprints = useDeferredValue(read.data?.sprints);
   return (
-    <SideBySide>
-      <Column gap="xxl">
-        <Column>
-          {view ? <BurndownCard view={view} /> : <NoSprint />}
-          {budgeted?.budget && <BudgetCard view={budgeted} />}
-        </Column>
-        {isWide && comingUp}
-      </Column>
-      <Column gap="xxl">
-        <FocusSection today={today} />
-        {rest && <AroundTheTeam today={rest} />}
-        {!isWide && comingUp}
-      </Column>
-    </SideBySide>
+    <Column>
+      {view && sprints && sprints.length > 1 && (
+        <SprintSwitcher sprints={sprints} chosenId={view.sprint.id} onChoose={choose} />
+      )}
+      <Loaded read={read}>{(today) => <TodayColumns today={today} view={view} />}</Loaded>
+    </Column>
   );
 }
 
-export function TodayScreen(): ReactElement {
-  const { t } = useTranslation();
-  const { team } = useMe();
-  const read = useToday();
-  const [chosenId, choose] = usePreference<string | null>('todaySprint', null);
-  const sprints = read.data?.sprints ?? [];
-  const view = sprints.find(({ sprint }) => sprint.id === chosenId) ?? sprints[0];
-  const summarised = useDeferredValue(sprints);
-  const project = useProject(view?.sprint.projectId)?.name ?? team.name;
+interface FrameProps extends Pick<Read<Today>, 'refetch'> {
+  sprint: SprintView['sprint'] | undefined;
+}
 
+const Frame = memo(function Frame({ sprint, refetch }: FrameProps): ReactElement {
+  const { team } = useMe();
+  const project = useProject(sprint?.projectId)?.name ?? team.name;
   return (
     <Screen
       wide
       title={t('common.tabs.today')}
-      subtitle={view ? t('today.sprintOfProject', { project, sprint: view.sprint.name }) : team.name}
+      subtitle={sprint ? t('today.sprintOfProject', { project, sprint: sprint.name }) : team.name}
       actions={[{ icon: 'settings', label: t('today.settings'), onPress: () => router.push(links.settings) }]}
-      headerExtra={view && <HeadlineFigures view={view} />}
-      onRefresh={read.refetch}
+      headerExtra={<Headline />}
+      onRefresh={refetch}
     >
-      <Column>
-        {view && sprints.length > 1 && (
-          <SprintSwitcher sprints={summarised} chosenId={view.sprint.id} onChoose={choose} />
-        )}
-        <Loaded read={read}>{(today) => <TodayColumns today={today} view={view} />}</Loaded>
-      </Column>
+      <Body />
     </Screen>
+  );
+});
+
+export function TodayScreen(): ReactElement {
+  const read = useToday();
+  const [chosenId, choose] = usePreference<string | null>('todaySprint', null);
+  const sprints = read.data?.sprints;
+  const view = sprints?.find(({ sprint }) => sprint.id === chosenId) ?? sprints?.[0];
+  return (
+    <ShownContext value={{ read, view, choose }}>
+      <Frame sprint={view?.sprint} refetch={read.refetch} />
+    </ShownContext>
   );
 }
