@@ -30,10 +30,28 @@ export default defineConfig([
     },
   },
   {
-    files: ['core/src/**/*.ts', 'backend/app/**/*.ts', 'frontend/{app,src}/**/*.{ts,tsx}', 'scripts/**/*.ts'],
+    files: [
+      'core/src/**/*.ts',
+      'backend/app/**/*.ts',
+      'frontend/{app,src,web}/**/*.{ts,tsx}',
+      'scripts/**/*.ts',
+    ],
     rules: { '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }] },
   },
-  { files: ['core/src/**', 'frontend/{app,src}/**'], rules: { 'no-console': 'error' } },
+  { files: ['core/src/**', 'frontend/{app,src,web}/**'], rules: { 'no-console': 'error' } },
+  {
+    files: ['frontend/src/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            ':matches(JSXAttribute[name.name=icon], JSXOpeningElement[name.name=Icon], Property[key.name=icon]) TemplateLiteral',
+          message: 'Write an icon’s name whole: the web build keeps only the icons that it finds named.',
+        },
+      ],
+    },
+  },
   forbidImports(
     ['core/src/**'],
     ['node:*', 'react', 'react-*', '@cockpit/*', '**/backend/**', '**/frontend/**'],
@@ -45,7 +63,7 @@ export default defineConfig([
     'The server never imports the app.',
   ),
   forbidImports(
-    ['frontend/{app,src}/**'],
+    ['frontend/{app,src,web}/**'],
     ['@cockpit/backend', '**/backend/**'],
     'The app never imports the server.',
   ),

@@ -24,6 +24,7 @@ const unusedPermissions = [
 const config: ExpoConfig = {
   name: 'Sprint Cockpit',
   slug: 'sprint-cockpit',
+  platforms: ['ios', 'android'],
   scheme: 'sprintcockpit',
   version: '0.1.0',
   icon: './assets/icon.png',
@@ -39,10 +40,9 @@ const config: ExpoConfig = {
     adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: NAVY },
     blockedPermissions: unusedPermissions,
   },
-  web: { bundler: 'metro', output: 'single', favicon: './assets/icon.png' },
   // Sentry's plugin is left out: it would make a release build upload source maps, which needs credentials.
   plugins: [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     'expo-font',
     'expo-localization',
     ['expo-calendar', { calendarPermission: reasons.calendar, remindersPermission: reasons.reminders }],

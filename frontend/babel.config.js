@@ -1,10 +1,9 @@
-// A tick redraws Today, so its parts are memoised by the compiler. Forms are not: their library mutates state.
-const TODAY = /[\\/]src[\\/]components[\\/](today|burndown|charts|focus|spend|ui)[\\/](?!\w*Sheet)/;
+const COMPILED = require('./compiledParts');
 
 module.exports = (api) => {
   api.cache(true);
   return {
     presets: ['babel-preset-expo'],
-    overrides: [{ test: (file) => TODAY.test(file ?? ''), plugins: ['babel-plugin-react-compiler'] }],
+    overrides: [{ test: (file) => COMPILED.test(file ?? ''), plugins: ['babel-plugin-react-compiler'] }],
   };
 };

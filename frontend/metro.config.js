@@ -2,7 +2,6 @@ const { readFileSync } = require('node:fs');
 const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
-config.resolver.assetExts.push('woff2');
 
 // Imported but never used: 18 MB of symbol fonts, zod's messages in other languages, and Sentry without a DSN.
 const isUnused = (name, importer) =>
@@ -23,6 +22,7 @@ config.transformer.getTransformOptions = async () => ({
 // These shape the built code, and Metro's cache would otherwise keep their old values.
 config.cacheVersion += [
   readFileSync(require.resolve('./babel.config.js')),
+  require('./compiledParts'),
   process.env.EXPO_PUBLIC_SENTRY_DSN,
   process.env.EXPO_PUBLIC_SERVER_URL,
 ].join('');

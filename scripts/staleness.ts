@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
 export const projectRoot = fileURLToPath(new URL('..', import.meta.url));
+export const inApp = (path = ''): string => join(projectRoot, 'frontend', path);
 
 export function filesUnder(path: string): string[] {
   if (!existsSync(path)) return [];

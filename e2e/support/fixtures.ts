@@ -78,13 +78,11 @@ export const test = base.extend<Fixtures>({
       if (person) await signInBrowser(context, address, person);
       const page = await context.newPage();
       // A test may go offline at once, which a person can't do before the rest of the app has arrived.
-      const arrivals = [/laterParts/, /__common/].map((chunk) =>
-        page.waitForEvent('requestfinished', {
-          predicate: (request) => chunk.test(request.url()),
-          timeout: 0,
-        }),
-      );
-      await Promise.all([page.goto(path), ...arrivals]);
+      const arrival = page.waitForEvent('requestfinished', {
+        predicate: (request) => request.url().includes('laterParts'),
+        timeout: 0,
+      });
+      await Promise.all([page.goto(path), arrival]);
       return page;
     });
     await Promise.all(contexts.map((context) => context.close()));

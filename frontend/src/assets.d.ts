@@ -3,7 +3,7 @@ declare module '*.woff2' {
   export default url;
 }
 
-declare module '*.png' {
-  const source: number;
-  export default source;
+declare module '*.ttf' {
+  const url: string;
+  export default url;
 }

@@ -3,7 +3,7 @@ import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 
 // These carry a hash of their content in their names.
-const HASHED_FILES = /[\\/](_expo|assets)[\\/]/;
+const HASHED_FILES = /[\\/]assets[\\/][^\\/]+$/;
 
 /** Serves the web build, with its page for any address that the app routes itself. */
 export async function serveWebBuild(app: FastifyInstance, folder: string | undefined): Promise<void> {
@@ -20,7 +20,7 @@ export async function serveWebBuild(app: FastifyInstance, folder: string | undef
     });
   }
   app.setNotFoundHandler((request, reply) => {
-    const isPage = ['GET', 'HEAD'].includes(request.method) && !/^\/(api|_expo|assets)\//.test(request.url);
+    const isPage = ['GET', 'HEAD'].includes(request.method) && !/^\/(api|assets)\//.test(request.url);
     if (!folder || !isPage) throw notFound();
     return reply.sendFile('index.html');
   });

@@ -54,7 +54,7 @@ export function ProviderButtons({ signIn: { serverUrl, ways, attempt } }: { sign
           <Button
             key={provider}
             look="ghost"
-            icon={`logo-${provider}`}
+            icon={provider === 'apple' ? 'logo-apple' : 'logo-google'}
             title={t(isOff ? 'account.provider.notSetUp' : 'account.provider.start', {
               name: providerLabels[provider],
             })}

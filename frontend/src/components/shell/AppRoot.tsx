@@ -15,7 +15,7 @@ import { startCrashReports } from '@/services/crashReports';
 import { useAccount } from '@/store/account';
 import { startClock } from '@/store/clock';
 import { colors } from '@/theme';
-import { loadFonts } from '@/theme/fonts';
+import { useFontsLoaded } from '@/theme/fonts';
 import { GestureRoot } from './GestureRoot';
 import { preloadLaterParts } from './later';
 
@@ -33,17 +33,16 @@ const navigationTheme: Theme = {
 export function AppRoot(): ReactElement | null {
   const workspace = useAccount((account) => account.workspace);
   const [signedOutClient] = useState(createQueryClient);
-  const [isReady, setReady] = useState(false);
+  const isRestored = useAccount((account) => account.isRestored);
+  const isReady = useFontsLoaded() && isRestored;
 
   useEffect(() => {
     startCrashReports();
-    void Promise.allSettled([loadFonts(), useAccount.getState().isRestored || restoreSession()]).then(() => {
-      setReady(true);
-      SplashScreen.hide();
-      preloadLaterParts();
-    });
+    if (!useAccount.getState().isRestored) void restoreSession();
+    preloadLaterParts();
     return startClock();
   }, []);
+  useEffect(() => void (isReady && SplashScreen.hide()), [isReady]);
 
   if (!isReady) return null;
   return (

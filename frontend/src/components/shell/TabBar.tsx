@@ -1,10 +1,10 @@
 import { Tabs } from 'expo-router';
 import { useMemo, type ComponentProps, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '@/components/ui';
 import { useToday } from '@/hooks/useToday';
+import { t } from '@/lib/i18n';
 import { colors, typography } from '@/theme';
 
 const BAR_HEIGHT = 62;
@@ -17,7 +17,6 @@ function tab(title: string, icon: IconName): object & ComponentProps<typeof Tabs
 }
 
 function TabNavigator({ reviewCount }: { reviewCount: number }): ReactElement {
-  const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   const waiting = reviewCount > 0 && {
     tabBarBadge: reviewCount,

@@ -1,7 +1,7 @@
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { formatNumber } from '@/lib/format';
+import { t } from '@/lib/i18n';
 import { explainProblem } from '@/lib/problems';
 import { sizes, space } from '@/theme';
 import { IconButton } from './Button';
@@ -28,7 +28,6 @@ interface ComposerProps {
 /** One box and one button, for quick add, comments and chat. It keeps the keyboard up between entries. */
 export function Composer(props: ComposerProps): ReactElement {
   const { label, submitLabel, icon = 'add', maxLength, multiline, leading, below, onType, onSubmit } = props;
-  const { t } = useTranslation();
   const [text, setText] = useState('');
   const [problem, setProblem] = useState<string | null>(null);
   const latest = useRef(text);

@@ -4,7 +4,7 @@ import { colors, type TextColor } from '@/theme';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
-interface IconProps {
+export interface IconProps {
   name: IconName;
   size?: number;
   color?: TextColor;

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { t } from '@/lib/i18n';
 import { radius, sizes, space, tints, type Tone } from '@/theme';
 import { Badge, type BadgeProps } from './Badge';
 import { Card } from './Card';
@@ -38,7 +38,6 @@ export function ListRow(props: ListRowProps): ReactElement {
     isUnsent,
     bare,
   } = props;
-  const { t } = useTranslation();
   const shown = [
     ...badges,
     isUnsent && ({ text: t('common.pending'), tone: 'muted', icon: 'time-outline' } as const),

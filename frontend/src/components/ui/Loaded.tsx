@@ -1,16 +1,15 @@
 import { ApiError } from '@cockpit/core/api/errors';
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import type { Read } from '@/hooks/useRead';
+import { t } from '@/lib/i18n';
 import { links } from '@/lib/links';
 import { explainProblem } from '@/lib/problems';
 import { colors, space } from '@/theme';
 import { EmptyState } from './EmptyState';
 
 export function Spinner(): ReactElement {
-  const { t } = useTranslation();
   return (
     <ActivityIndicator
       aria-label={t('common.loading')}
@@ -28,7 +27,6 @@ interface LoadedProps<Data> {
 
 /** Shows a read's data, or else its loading, offline or failed state. */
 export function Loaded<Data>({ read, children }: LoadedProps<Data>): ReactNode {
-  const { t } = useTranslation();
   if (read.data !== undefined) return children(read.data);
   if (read.status === 'loading') return <Spinner />;
   if (read.status === 'offline') {

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { t } from '@/lib/i18n';
 import { useQuestion } from '@/store/question';
 import { Button } from './Button';
 import { Column } from './Layout';
@@ -7,7 +7,6 @@ import { Sheet } from './Sheet';
 import { Text } from './Text';
 
 export function QuestionSheet(): ReactElement | null {
-  const { t } = useTranslation();
   const question = useQuestion(({ open }) => open);
   if (!question) return null;
   const { title, message, confirmLabel, cancelLabel, isDestructive, answer } = question;

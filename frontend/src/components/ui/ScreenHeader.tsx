@@ -1,7 +1,7 @@
 import type { Href } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { t } from '@/lib/i18n';
 import { goBack } from '@/lib/links';
 import { colors, radius, space } from '@/theme';
 import { IconButton, type IconButtonProps } from './Button';
@@ -29,7 +29,6 @@ export function ScreenHeader({
   actions = [],
   children,
 }: ScreenHeaderProps): ReactElement {
-  const { t } = useTranslation();
   return (
     <Gradient name="header" style={[styles.card, !parent && styles.roomy]}>
       <Row gap="md">
@@ -51,7 +50,7 @@ export function ScreenHeader({
             {title}
           </Text>
           {subtitle ? (
-            <Text color="white" numberOfLines={2}>
+            <Text color="white" numberOfLines={2} maxFontSizeMultiplier={TITLE_GROWTH}>
               {subtitle}
             </Text>
           ) : null}

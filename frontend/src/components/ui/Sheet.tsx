@@ -1,8 +1,8 @@
 import { NavigationContext } from '@react-navigation/native';
 import { use, useCallback, useId, useSyncExternalStore, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Modal, Platform, StyleSheet, View } from 'react-native';
 import { confirmDiscard } from '@/lib/confirmations';
+import { t } from '@/lib/i18n';
 import { useSnackbar } from '@/store/snackbar';
 import { colors } from '@/theme';
 import { IconButton } from './Button';
@@ -41,7 +41,6 @@ export function Sheet({
   onClose,
   children,
 }: SheetProps): ReactElement {
-  const { t } = useTranslation();
   const id = useId();
   const isCovered = useSnackbar(({ sheets }) => sheets.slice(0, -1).includes(id));
   const close = async (): Promise<void> => {

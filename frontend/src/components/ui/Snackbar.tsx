@@ -1,7 +1,7 @@
 import { useDeferredValue, useEffect, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { t } from '@/lib/i18n';
 import { showSnack, useSnackbar } from '@/store/snackbar';
 import { colors, radius, sizes, space } from '@/theme';
 import { Button, IconButton } from './Button';
@@ -13,7 +13,6 @@ const ABOVE_TAB_BAR = 76;
 
 /** One is at the app's root and one in each sheet. The one mounted last shows the message. */
 export function Snackbar({ sheetId }: { sheetId?: string }): ReactElement {
-  const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const snack = useDeferredValue(
     useSnackbar(({ snack: current, sheets }) => (sheets.at(-1) === sheetId ? current : null)),

@@ -5,6 +5,7 @@ import { AppState, Platform } from 'react-native';
 import { forgetEarlierInstall, tokenStorage } from '@/services/tokenStorage';
 import { currentWorkspace, useAccount } from '@/store/account';
 import { createApi, type Api } from '../api';
+import { adoptEarlyReads } from '../cache/earlyReads';
 import { memoryStorage } from '../deviceStorage';
 import { storageKeys } from '../storageKeys';
 import { uploadLaneOf } from '../uploads';
@@ -28,6 +29,7 @@ async function enter(options: Omit<WorkspaceOptions, 'onSignInExpired'>): Promis
     onSignInExpired: () => void leave(workspace, { hasExpired: true }),
   });
   dropCacheOnLeaving(workspace);
+  adoptEarlyReads(workspace.queryClient, workspace.api, workspace.userId);
   useAccount.setState({ workspace, isRestored: true, hasExpired: false });
 }
 
@@ -70,15 +72,20 @@ function restoreOnNextReturn(): void {
   });
 }
 
-export async function restoreSession(): Promise<void> {
+async function enterStoredAccount(): Promise<void> {
   useAccount.setState({ serverUrl: await chosenServer() });
   await forgetEarlierInstall();
   const account = await storedAccount();
   // A locked keychain can't be read, which is no reason to sign anyone out.
   const token = account && (await tokenStorage.read().catch(restoreOnNextReturn));
   if (account && typeof token === 'string') await enter({ ...account, token, storage: AsyncStorage });
-  else useAccount.setState({ isRestored: true });
   sendOwedLogouts().catch(() => undefined);
+}
+
+/** Damaged storage leads to the sign-in, not to a blank screen. */
+export async function restoreSession(): Promise<void> {
+  await Promise.allSettled([enterStoredAccount()]);
+  useAccount.setState({ isRestored: true });
 }
 
 export async function beginSession(serverUrl: string, { token, user }: SignedIn): Promise<void> {

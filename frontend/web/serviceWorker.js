@@ -5,7 +5,6 @@
 const CACHE_PREFIX = 'shell-';
 const CACHE = `${CACHE_PREFIX}${SHELL.version}`;
 const PAGE = '/index.html';
-const HASHED_FILE = /^\/(_expo|assets)\//;
 const PATIENCE_MS = 3000;
 
 async function storeShell() {
@@ -25,8 +24,8 @@ async function storedFirst(request) {
 }
 
 /** The server's copy, so that a new build shows at once. The stored one when the server is down or slow. */
-async function servedFirst(request, path) {
-  const stored = await caches.match(path, { cacheName: CACHE, ignoreVary: true });
+async function servedFirst(request) {
+  const stored = await caches.match(PAGE, { cacheName: CACHE, ignoreVary: true });
   if (!stored) return fetch(request);
   return Promise.race([
     fetch(request).then(
@@ -43,7 +42,5 @@ self.addEventListener('fetch', (event) => {
   const { request } = event;
   const { origin, pathname } = new URL(request.url);
   if (request.method !== 'GET' || origin !== self.location.origin || pathname.startsWith('/api/')) return;
-  if (HASHED_FILE.test(pathname)) event.respondWith(storedFirst(request));
-  else if (SHELL.files.includes(pathname)) event.respondWith(servedFirst(request, pathname));
-  else if (request.mode === 'navigate') event.respondWith(servedFirst(request, PAGE));
+  event.respondWith(request.mode === 'navigate' ? servedFirst(request) : storedFirst(request));
 });

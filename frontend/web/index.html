@@ -8,6 +8,7 @@
     />
     <meta name="theme-color" content="#1A1A2E" />
     <meta name="color-scheme" content="dark" />
+    <link rel="icon" href="/favicon.png" />
     <title>Sprint Cockpit</title>
     <style>
       html,

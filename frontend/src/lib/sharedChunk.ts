@@ -1,2 +1,0 @@
-/** Only the web build is split into chunks. */
-export function deferSharedChunk(): void {}
