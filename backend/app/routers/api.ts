@@ -6,7 +6,7 @@ import { routeTable } from '@cockpit/core/api/routes';
 import { globalStore } from '@cockpit/core/store/stores';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { readCredentials, tokenCookie } from '../services/credentials';
-import { toJson } from '../services/json';
+import { sendJson } from '../services/json';
 import type { Settings } from '../settings';
 import type { RouterOptions } from './options';
 
@@ -80,9 +80,7 @@ export async function apiRouter(app: FastifyInstance, { ports, settings }: Route
         const answer = envelope.expectedUserId
           ? keepTokenInCookie(key, request, reply, envelope.token, body)
           : body;
-        return answer
-          ? reply.type('application/json; charset=utf-8').send(toJson(answer))
-          : reply.send(answer);
+        return answer ? sendJson(reply, answer) : reply.send(answer);
       },
     });
   }

@@ -48,6 +48,24 @@ describe('Today', () => {
   });
 });
 
+describe('Today over HTTP', () => {
+  it('has the headers of any other answer, and the length of its bytes', async () => {
+    const { server, lead, sprint } = await startSprintingTeam();
+    await lead.call('POST /tasks', { sprintId: sprint.id, title: 'Ship 🚢', points: 1 });
+    await lead.call('POST /focus', { date: '2027-03-04', refType: 'free', text: 'Café ☕' });
+    const address = await server.listen();
+    const get = (path: string, method = 'GET') =>
+      fetch(`${address}/api/${path}`, { method, headers: { authorization: `Bearer ${lead.token}` } });
+    const [today, me, head] = [await get('today'), await get('me'), await get('today', 'HEAD')];
+    expect([...today.headers.keys()]).toEqual([...me.headers.keys()]);
+    expect(await today.json()).toEqual(await lead.call('GET /today'));
+    expect([head.status, head.headers.get('content-length')]).toEqual([
+      200,
+      today.headers.get('content-length'),
+    ]);
+  });
+});
+
 describe('Today’s burndown', () => {
   it('shows 15 left and 25% after a 5-point task, and follows a new estimate and a reopening', async () => {
     const { member, finish, seenAt } = await startWorking();

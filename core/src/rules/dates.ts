@@ -39,23 +39,33 @@ export function shiftInstant(instant: Instant, milliseconds: number): Instant {
   return new Date(Date.parse(instant) + milliseconds).toISOString();
 }
 
-const dayFormats = new Map<string, Intl.DateTimeFormat>();
+function createDayReader(timeZone: string): (instant: Instant) => Day {
+  const format = new Intl.DateTimeFormat('en-US', {
+    timeZone,
+    year: 'numeric',
+    month: '2-digit',
+    day: '2-digit',
+  });
+  // Formatting is slow, and a busy server asks about the same second many times.
+  let last = { second: Infinity, day: '' };
+  return (instant) => {
+    const second = Math.floor(Date.parse(instant) / 1000);
+    if (second !== last.second) {
+      // Hermes can mis-split formatToParts, so the formatted text is read instead.
+      const [month, day, year] = format.format(new Date(instant)).split('/');
+      last = { second, day: `${year}-${month}-${day}` };
+    }
+    return last.day;
+  };
+}
+
+const dayReaders = new Map<string, (instant: Instant) => Day>();
 
 /** Throws a RangeError for a zone that the engine doesn't know. */
 export function dayInZone(instant: Instant, timeZone: string): Day {
-  let format = dayFormats.get(timeZone);
-  if (!format) {
-    format = new Intl.DateTimeFormat('en-US', {
-      timeZone,
-      year: 'numeric',
-      month: '2-digit',
-      day: '2-digit',
-    });
-    dayFormats.set(timeZone, format);
-  }
-  // Hermes can mis-split formatToParts, so the formatted text is read instead.
-  const [month, day, year] = format.format(new Date(instant)).split('/');
-  return `${year}-${month}-${day}`;
+  const readDay = dayReaders.get(timeZone) ?? createDayReader(timeZone);
+  dayReaders.set(timeZone, readDay);
+  return readDay(instant);
 }
 
 export function isTimeZone(name: string): boolean {
