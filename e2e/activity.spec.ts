@@ -1,6 +1,6 @@
 import { formSprintingTeam } from '../backend/test/support/teams';
 import { checkScreen } from './support/checkScreen';
-import { expect, test, withSampleTeam } from './support/fixtures';
+import { DESKTOP, expect, test, withSampleTeam } from './support/fixtures';
 
 test('check 11: the assistant lists both open critical bugs, with titles and severity', async ({
   server,
@@ -104,4 +104,11 @@ test('a notification opens its item', async ({ server, open }) => {
   await expect(page.getByRole('status').filter({ hasText: 'Crash at the gate' })).toBeVisible();
   await page.getByRole('button', { name: 'Open', exact: true }).click();
   await expect(page).toHaveURL(`/bug/${bug.id}`);
+});
+
+test('a wide screen shows the updates, the threads and the assistant together', async ({ server, open }) => {
+  const page = await open(await (await withSampleTeam(server))('maya'), '/activity', { viewport: DESKTOP });
+  for (const name of [/^Build failed/, /^Ferry app/, 'Sprint status'])
+    await expect(page.getByRole('button', { name })).toBeInViewport();
+  await checkScreen(page, 'activity-wide');
 });

@@ -152,5 +152,6 @@ test('planning, a closed sprint, the board and the team view read well', async (
   await checkScreen(page, 'task');
   await page.goto('/team-work');
   await expect(shown(page, 'Publish the delay feed')).toBeVisible();
+  await expect(button(page, /^New store screenshots/)).toBeVisible();
   await checkScreen(page, 'team-view');
 });

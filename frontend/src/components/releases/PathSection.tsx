@@ -4,6 +4,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { AddBuildSheet } from '@/components/builds/AddBuildSheet';
 import { Button, Card, Column, Icon, ListRow, Section, Text, type IconName } from '@/components/ui';
+import { useProject } from '@/hooks/useProjects';
 import { useOpenSprints } from '@/hooks/useSprints';
 import { t } from '@/lib/i18n';
 import { openItem } from '@/lib/links';
@@ -92,7 +93,9 @@ function Step({
 
 /** The way from idea to release, step by step, with what holds each step up. */
 export function PathSection({ release }: { release: ReleaseView }): ReactElement {
-  const sprints = useOpenSprints(release.projectId);
+  const active = useProject(release.projectId)?.activeSprint;
+  const planned = useOpenSprints(release.projectId).filter(({ state }) => state === 'planned');
+  const sprints = active ? [active, ...planned] : planned;
   const [sheet, setSheet] = useState<'tasks' | 'build' | null>(null);
   const closeSheet = (): void => setSheet(null);
   const actions: Partial<Record<PathStep, ReactNode>> = {

@@ -12,7 +12,7 @@ const AT_FIRST = 50;
 
 interface ReleaseTasksSheetProps {
   release: ReleaseView;
-  /** The project's open sprints. */
+  /** The project's open sprints, the active one first. */
   sprints: Sprint[];
   onClose(): void;
 }
@@ -20,9 +20,7 @@ interface ReleaseTasksSheetProps {
 /** Puts many tasks in a release at once, where each task's own sheet puts one. */
 export function ReleaseTasksSheet({ release, sprints, onClose }: ReleaseTasksSheetProps): ReactElement {
   const { t } = useTranslation();
-  const [sprintId, setSprintId] = useState(
-    (sprints.find(({ state }) => state === 'active') ?? sprints[0])?.id,
-  );
+  const [sprintId, setSprintId] = useState(sprints[0]?.id);
   const read = useSprintView(sprintId);
   const free = read.data?.tasks.slice(0, AT_FIRST).filter(({ releaseId }) => releaseId === null) ?? [];
   const hintFor = ({ points: count, releaseId }: Task): string => {

@@ -25,11 +25,18 @@ export function SlipBadge({ release }: { release: TimelineEntry }): ReactElement
   ) : null;
 }
 
-export function TimelineCard({ release, today }: { release: TimelineEntry; today: Day }): ReactElement {
+interface TimelineCardProps {
+  release: TimelineEntry;
+  today: Day;
+  /** Reads the release's own page too, whose tally moves with unsent edits since it lists the rows behind it. */
+  isFollowed: boolean;
+}
+
+export function TimelineCard({ release, today, isFollowed }: TimelineCardProps): ReactElement {
   const { t } = useTranslation();
   const { id, state } = release;
-  // A release's own page lists the rows behind its tally, so that one moves with unsent edits too.
-  const { tally } = useRelease(state === 'shipped' ? null : id).data ?? release;
+
+  const { tally } = useRelease(isFollowed ? id : null).data ?? release;
   const isMoving = usePendingInput('POST /releases/:id/state', id) !== undefined;
   const isUnsent = useIsUnsent(id) || isMoving;
   const isReady = state !== 'shipped' && openGates(tally).length === 0;

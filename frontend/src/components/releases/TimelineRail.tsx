@@ -14,6 +14,7 @@ import { TimelineCard } from './TimelineCard';
 import type { TimelineRow } from './timelineRows';
 
 const CARD_TITLE_MIDDLE = 26;
+const MOST_FOLLOWED = 8;
 
 function RailDate({ day, today }: { day?: Day; today: Day }): ReactElement {
   return (
@@ -59,6 +60,10 @@ interface TimelineRailProps {
 export function TimelineRail({ rows, groups, today, header, history }: TimelineRailProps): ReactElement {
   const { t } = useTranslation();
 
+  const followed = rows
+    .filter(({ kind, state }) => kind === 'release' && state !== 'shipped')
+    .slice(0, MOST_FOLLOWED);
+
   function renderRow(row: TimelineRow, index: number): ReactElement {
     const { tone, icon } = stateLooks[row.state];
     const aside = (
@@ -85,7 +90,7 @@ export function TimelineRail({ rows, groups, today, header, history }: TimelineR
       case 'release':
         return (
           <RailRow {...rail} node={row.state === 'planned' ? 'hollow' : 'full'} nodeAt={CARD_TITLE_MIDDLE}>
-            <TimelineCard release={row.release} today={today} />
+            <TimelineCard release={row.release} today={today} isFollowed={followed.includes(row)} />
           </RailRow>
         );
       case 'today':
@@ -118,7 +123,9 @@ export function TimelineRail({ rows, groups, today, header, history }: TimelineR
       case 'none':
         return (
           <RailRow {...rail}>
-            <Text color="muted">{t(`releases.noneIn.${row.state}`)}</Text>
+            <Text color="muted" style={styles.none}>
+              {t(`releases.noneIn.${row.state}`)}
+            </Text>
           </RailRow>
         );
     }
@@ -138,6 +145,7 @@ export function TimelineRail({ rows, groups, today, header, history }: TimelineR
 const styles = StyleSheet.create({
   aside: { width: 36 },
   date: { alignItems: 'center', paddingTop: space.md + 2 },
+  none: { paddingBottom: space.md },
   today: { minHeight: 28 },
   todayLine: { flex: 1, height: 2, borderRadius: radius.round, backgroundColor: colors.pink, opacity: 0.6 },
 });

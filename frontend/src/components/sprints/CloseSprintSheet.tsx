@@ -53,7 +53,7 @@ function Outcome({ view: { tasks, burndown } }: { view: SprintView }): ReactElem
       <FewAtATime items={unfinished} atFirst={3}>
         {({ title, points }) => (
           <Row spread>
-            <Text numberOfLines={1}>{title}</Text>
+            <Text numberOfLines={2}>{title}</Text>
             <Text variant="meta" style={styles.points}>
               {t('common.points', { count: points })}
             </Text>

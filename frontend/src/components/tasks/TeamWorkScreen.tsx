@@ -35,6 +35,8 @@ function People({ work, projectId }: { work: TeamWork; projectId?: string }): Re
   const tasks = useToday().data?.sprints.flatMap((view) =>
     !projectId || view.sprint.projectId === projectId ? view.tasks : [],
   );
+  const waiting =
+    tasks?.filter(({ status, blockedReason }) => status === 'todo' && blockedReason === null) ?? [];
   return (
     <CardGrid>
       {useEveryonesLoad(tasks ? loadByPerson(tasks) : work.loads).map((load) => {
@@ -43,6 +45,7 @@ function People({ work, projectId }: { work: TeamWork; projectId?: string }): Re
           <Card key={load.assigneeId}>
             <PersonLoadRow load={load} />
             <TaskGroup title={t('tasks.team.now')} tasks={work.current.filter(isTheirs)} />
+            <TaskGroup title={t('tasks.team.next')} tasks={waiting.filter(isTheirs)} />
             <TaskGroup title={t('tasks.team.lately')} tasks={work.finished.filter(isTheirs)} />
           </Card>
         );

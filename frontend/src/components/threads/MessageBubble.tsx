@@ -37,8 +37,8 @@ export const MessageBubble = memo(function MessageBubble({
   return (
     <Row gap="none" style={isOwn && styles.own}>
       <Bubble isOwn={isOwn}>
-        <Row wrap gap="none" style={styles.byline}>
-          <Text variant="tag" color="body" numberOfLines={1}>
+        <Row wrap gap="none">
+          <Text variant="tag" color="body" numberOfLines={1} style={styles.author}>
             {isOwn ? t('threads.you') : authorName}
           </Text>
           <Text variant="meta" color="body">
@@ -70,7 +70,7 @@ export const MessageBubble = memo(function MessageBubble({
 });
 
 const styles = StyleSheet.create({
-  byline: { columnGap: space.sm },
+  author: { marginRight: space.sm },
   own: { flexDirection: 'row-reverse' },
   link: {
     flexDirection: 'row',
