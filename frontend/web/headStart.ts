@@ -7,7 +7,12 @@ import { chunks } from './chunkLoader';
 /** A page's first date, number and comparison each load a table of the browser's. */
 function loadLocaleData(): void {
   new Intl.DateTimeFormat('en-US', { timeZone: 'UTC' }).format(0);
-  new Intl.DateTimeFormat(navigator.language, { dateStyle: 'full' }).format(0);
+  new Intl.DateTimeFormat(navigator.language, {
+    weekday: 'long',
+    day: 'numeric',
+    month: 'short',
+    timeZone: 'UTC',
+  }).format(0);
   new Intl.NumberFormat(navigator.language, { style: 'currency', currency: 'EUR' }).format(0);
   new Intl.PluralRules('en').select(0);
   'a'.localeCompare('b');

@@ -24,8 +24,8 @@ export interface Realtime {
   watchProject(projectId: string): void;
   /** Sends a write and waits for its acknowledgement. Null when it should go over HTTP instead. */
   write(name: string, payload: object): Promise<Answer | null>;
-  /** Tries again at once, when the network is known to be back. */
-  reconnect(): void;
+  /** Connects now, for the first time or because the network is known to be back. */
+  connect(): void;
   close(): void;
 }
 
@@ -34,6 +34,7 @@ export function connectRealtime(serverUrl: string, auth: { token: string } | { u
     transports: ['websocket'],
     auth,
     forceNew: true,
+    autoConnect: false,
     reconnectionDelay: RECONNECT_MS.first,
     reconnectionDelayMax: RECONNECT_MS.longest,
   });
@@ -79,7 +80,7 @@ export function connectRealtime(serverUrl: string, auth: { token: string } | { u
             .emitWithAck(name, payload)
             .catch(() => null)
         : null,
-    reconnect() {
+    connect() {
       if (!socket.connected && !isClosed) socket.disconnect().connect();
     },
     close() {

@@ -9,6 +9,7 @@ import { followChanges } from './cache/liveUpdates';
 import type { DemoBackend } from './demoBackend';
 import { openShelf, type KeyValueStorage, type Shelf } from './deviceStorage';
 import { explainRefusal } from './edits/refusals';
+import { whenShown } from './firstScreen';
 import { t } from './i18n';
 import { newId } from './ids';
 import { links } from './links';
@@ -83,7 +84,7 @@ export async function openWorkspace(options: WorkspaceOptions): Promise<Workspac
     followChanges(local.queryClient, realtime),
     onlineManager.subscribe((isOnline) => {
       if (!isOnline) return void persistence.flush();
-      realtime.reconnect();
+      realtime.connect();
       void queue.drain();
     }),
     // The system may end the app at any time once it is in the background.
@@ -92,6 +93,7 @@ export async function openWorkspace(options: WorkspaceOptions): Promise<Workspac
     realtime.close,
   ];
   void queue.drain();
+  void whenShown().then(realtime.connect);
   if (!demo) keepAppShell();
 
   return {

@@ -1,5 +1,5 @@
 import type { OtherTabs } from '@/lib/edits/queue';
-import { whenSettled } from '@/lib/whenSettled';
+import { whenSettled } from '@/lib/firstScreen';
 
 function listen<Name extends keyof WindowEventMap>(
   names: Name[],

@@ -1,7 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { create } from 'zustand';
-import { whenSettled } from '@/lib/whenSettled';
+import { whenSettled } from '@/lib/firstScreen';
 import { Grip, ROW_GAP, type RowsProps } from './rowParts';
 
 const stillGrip = <Grip />;

@@ -1,6 +1,7 @@
 import { openItemFor } from '@cockpit/core/rules/focus';
 import { searchable } from '@cockpit/core/rules/searchable';
 import type { Today } from '@cockpit/core/schemas/today';
+import { useDeferredValue } from 'react';
 import type { FocusDraft } from '@/hooks/useFocusEdits';
 import { useProjects } from '@/hooks/useProjects';
 import { useRead } from '@/hooks/useRead';
@@ -19,7 +20,8 @@ const MOST_OF_A_KIND = 12;
 export function useSuggestions(today: Today, typed: string): Suggestion[] {
   const { userId } = useWorkspace();
   const projects = useProjects().data?.items;
-  const bugs = useRead('GET /focus/bugs', {}).data?.items ?? [];
+  const hasPainted = useDeferredValue(true, false);
+  const bugs = useRead('GET /focus/bugs', hasPainted ? {} : null).data?.items ?? [];
   const keyOf = new Map(projects?.map(({ id, key }) => [id, key]));
   const words = searchable(typed).split(/\s+/).filter(Boolean);
   const matches = (text: string): boolean => words.every((word) => searchable(text).includes(word));

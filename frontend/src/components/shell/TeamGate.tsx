@@ -11,7 +11,7 @@ import { useProjects } from '@/hooks/useProjects';
 import { useToday } from '@/hooks/useToday';
 import { useUploadLane } from '@/hooks/useUploadLane';
 import { links } from '@/lib/links';
-import { noteFirstScreenShown } from '@/lib/whenSettled';
+import { noteFirstScreenShown } from '@/lib/firstScreen';
 import { useAccount } from '@/store/account';
 
 /** What runs whichever screen is open. Members and projects are read so that every screen has them offline. */

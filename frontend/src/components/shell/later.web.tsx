@@ -4,7 +4,7 @@ import { Loaded } from '@/components/ui/Loaded';
 import { Screen } from '@/components/ui/Screen';
 import { UnreachableError } from '@/lib/api';
 import { explainProblem } from '@/lib/problems';
-import { whenSettled } from '@/lib/whenSettled';
+import { whenSettled } from '@/lib/firstScreen';
 import { showSnack } from '@/store/snackbar';
 import type { LaterParts } from './later';
 
