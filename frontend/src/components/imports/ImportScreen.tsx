@@ -4,7 +4,19 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Field } from '@/components/form';
-import { Button, Card, Column, EmptyState, Input, Loaded, Notice, Row, Screen, Text } from '@/components/ui';
+import {
+  Button,
+  Card,
+  Column,
+  EmptyState,
+  Input,
+  Loaded,
+  Notice,
+  Row,
+  Screen,
+  SideBySide,
+  Text,
+} from '@/components/ui';
 import { useImport, useImportPreview } from '@/hooks/useImports';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useSprintView } from '@/hooks/useSprints';
@@ -25,6 +37,7 @@ export function ImportScreen(): ReactElement {
   const [problem, setProblem] = useState<string | null>(null);
   const [isMapping, setMapping] = useState(false);
   const frame = {
+    wide: true,
     title: t('imports.title'),
     subtitle: read.data?.sprint.name,
     parent: links.board(sprintId),
@@ -120,7 +133,7 @@ export function ImportScreen(): ReactElement {
               text={t('imports.closedText')}
             />
           ) : (
-            <>
+            <SideBySide>
               <Column>
                 <Field label={t('imports.paste')}>
                   <Input
@@ -153,7 +166,7 @@ export function ImportScreen(): ReactElement {
                   onPress={() => pickImportFile().then((file) => file && showPreview(file), explain)}
                 />
               </Card>
-            </>
+            </SideBySide>
           )
         }
       </Loaded>

@@ -48,6 +48,7 @@ export function PreviewList({
   return (
     <List
       items={entries[group]}
+      perRow={1}
       renderRow={({ title, subtitle }) => (
         <Card>
           <Row top>

@@ -20,6 +20,7 @@ function Ledger({ view }: { view: SprintView }): ReactElement {
     <>
       <List
         items={latestFirst(view.spend)}
+        perRow={1}
         header={
           <>
             <BudgetCard view={view} inLedger />
@@ -44,7 +45,7 @@ export function LedgerScreen(): ReactElement {
   const { t } = useTranslation();
   const read = useSprintView(useLocalSearchParams<{ id: string }>().id);
   return (
-    <Screen fixed title={t('spend.ledger')} subtitle={read.data?.sprint.name} parent={links.today}>
+    <Screen fixed wide title={t('spend.ledger')} subtitle={read.data?.sprint.name} parent={links.today}>
       <Loaded read={read}>{(view) => <Ledger view={view} />}</Loaded>
     </Screen>
   );
