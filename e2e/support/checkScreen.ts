@@ -9,7 +9,7 @@ function layoutFaults() {
   const CONTROLS =
     'button, a[href], input, textarea, [role=button], [role=tab], [role=radio], [role=checkbox], [role=switch]';
   const scope = [...document.querySelectorAll('[aria-modal=true]')].at(-1) ?? document.body;
-  const faults: string[] = [];
+  const faults = scope.textContent?.includes('\0') ? ['an icon is missing from the font'] : [];
   const scrollsSideways = (element: Element | null): boolean =>
     element !== null &&
     (/auto|scroll/.test(getComputedStyle(element).overflowX) || scrollsSideways(element.parentElement));
