@@ -1,5 +1,5 @@
 import type { Sprint } from '../schemas/sprints';
-import { eachDay, weekdayOf, type Day } from './dates';
+import { addDays, eachDay, weekdayOf, type Day } from './dates';
 
 export type SprintCalendar = Pick<Sprint, 'startDate' | 'endDate' | 'workingDays' | 'daysOff'>;
 
@@ -7,7 +7,10 @@ export type SprintCalendar = Pick<Sprint, 'startDate' | 'endDate' | 'workingDays
 export function workingDayTest(sprint: SprintCalendar): (day: Day) => boolean {
   const isScheduled = (day: Day): boolean =>
     sprint.workingDays.includes(weekdayOf(day)) && !sprint.daysOff.includes(day);
-  return eachDay(sprint.startDate, sprint.endDate).some(isScheduled) ? isScheduled : () => true;
+  for (let day = sprint.startDate; day <= sprint.endDate; day = addDays(day, 1)) {
+    if (isScheduled(day)) return isScheduled;
+  }
+  return () => true;
 }
 
 export function workingDaysOf(sprint: SprintCalendar): Day[] {

@@ -19,6 +19,14 @@ function forecastValues({ sprint, burndown, today }: SprintView, forecast: Forec
   return [null, ...values];
 }
 
+const labels = {
+  actual: t('burndown.chart.actual'),
+  ideal: t('burndown.chart.ideal'),
+  scope: t('burndown.chart.scope'),
+  forecast: t('burndown.chart.forecast'),
+  axis: t('burndown.chart.axis'),
+};
+
 export function burndownChartData(view: SprintView, forecast: Forecast | null): ChartData {
   const { days } = view.burndown;
   const line = (field: 'remaining' | 'ideal' | 'total'): Series['values'] => [
@@ -26,17 +34,17 @@ export function burndownChartData(view: SprintView, forecast: Forecast | null): 
     ...days.map((day) => day[field]),
   ];
   const series: ChartData['series'] = [
-    { label: t('burndown.chart.actual'), color: 'violet', values: line('remaining') },
-    { label: t('burndown.chart.ideal'), color: 'muted', values: line('ideal'), dashes: '4 4' },
-    { label: t('burndown.chart.scope'), color: 'info', values: line('total'), isStepped: true },
+    { label: labels.actual, color: 'violet', values: line('remaining') },
+    { label: labels.ideal, color: 'muted', values: line('ideal'), dashes: '4 4' },
+    { label: labels.scope, color: 'info', values: line('total'), isStepped: true },
   ];
   if (forecast && view.today < view.sprint.endDate) {
     series.push({
-      label: t('burndown.chart.forecast'),
+      label: labels.forecast,
       color: 'pink',
       values: forecastValues(view, forecast),
       dashes: '1 4',
     });
   }
-  return { view, series, axisLabel: t('burndown.chart.axis') };
+  return { view, series, axisLabel: labels.axis };
 }

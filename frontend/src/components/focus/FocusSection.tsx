@@ -1,10 +1,17 @@
 import type { FocusItem } from '@cockpit/core/schemas/focus';
 import type { Today } from '@cockpit/core/schemas/today';
-import { useLayoutEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useDeferredValue, useLayoutEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { later } from '@/components/shell/later';
 import { Button, Card, Icon, Row, Section, Text } from '@/components/ui';
-import { clearDoneItems, linkedTask, moveFocusItem, toggleFocusItem } from '@/hooks/useFocusEdits';
+import {
+  addFocusItem,
+  clearDoneItems,
+  linkedTask,
+  moveFocusItem,
+  toggleFocusItem,
+  type FocusDraft,
+} from '@/hooks/useFocusEdits';
 import { useProjects } from '@/hooks/useProjects';
 import { t } from '@/lib/i18n';
 import { sizes } from '@/theme';
@@ -16,15 +23,20 @@ import { WaitingItems } from './WaitingItems';
 
 const FocusItemSheet = later('FocusItemSheet');
 
+interface ListActions extends FocusRowActions {
+  add(draft: FocusDraft): Promise<void>;
+  move(from: number, to: number): void;
+  clearDone(): void;
+}
+
 /** The same functions on every render, each acting on the latest list. */
-function useRowActions(
-  today: Today,
-  setOpenId: (id: string) => void,
-): FocusRowActions & { move(from: number, to: number): void } {
+function useListActions(today: Today, setOpenId: (id: string) => void): ListActions {
   const latest = useRef(today);
   useLayoutEffect(() => void (latest.current = today), [today]);
   return useMemo(
     () => ({
+      add: (draft) => addFocusItem(latest.current, draft),
+      clearDone: () => clearDoneItems(latest.current),
       toggle: (item) => toggleFocusItem(latest.current, item),
       open: ({ id }) => setOpenId(id),
       move: (from, to) => moveFocusItem(latest.current, from, to),
@@ -42,18 +54,20 @@ export function FocusSection({ today }: { today: Today }): ReactElement {
   const [openId, setOpenId] = useState<string | null>(null);
   const opened = focus.find(({ id }) => id === openId);
   const done = focus.filter((item) => item.done).length;
+  const suggestedFrom = useDeferredValue(today);
   const projects = useProjects().data?.items;
-  const actions = useRowActions(today, setOpenId);
+  const actions = useListActions(today, setOpenId);
 
+  const clearButton = <Button look="quiet" title={t('focus.clearDone')} onPress={actions.clearDone} />;
   const summary = (
     <Row style={styles.summary}>
       {focus.length > 0 && <Text variant="meta">{t('focus.progress', { done, count: focus.length })}</Text>}
-      {done > 0 && <Button look="quiet" title={t('focus.clearDone')} onPress={() => clearDoneItems(today)} />}
+      {done > 0 && clearButton}
     </Row>
   );
   return (
     <Section title={t('focus.title')} icon="flash" action={summary}>
-      <QuickAdd today={today} />
+      <QuickAdd today={suggestedFrom} add={actions.add} />
       {focus.length === 0 ? (
         <Card tone="warm">
           <Row gap="md">

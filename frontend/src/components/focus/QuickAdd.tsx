@@ -1,10 +1,10 @@
 import { refusalToAdd } from '@cockpit/core/rules/focus';
 import { limits } from '@cockpit/core/rules/limits';
 import type { Today } from '@cockpit/core/schemas/today';
-import { useDeferredValue, useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, Column, Composer, Icon, Notice, Tap, Text } from '@/components/ui';
-import { addFocusItem, type FocusDraft } from '@/hooks/useFocusEdits';
+import type { FocusDraft } from '@/hooks/useFocusEdits';
 import { t } from '@/lib/i18n';
 import { explainProblem } from '@/lib/problems';
 import { colors, radius, space } from '@/theme';
@@ -12,25 +12,28 @@ import { useSuggestions } from './useSuggestions';
 
 const SHOWN_UNASKED = 3;
 
-interface SuggestionsProps {
+interface QuickAddProps {
+  /** What the suggestions come from. It may be a frame old, so adding goes through `add`. */
   today: Today;
+  add(draft: FocusDraft): Promise<void>;
+}
+
+interface SuggestionsProps extends QuickAddProps {
   typed: string;
   onAdded(): void;
 }
 
-function Suggestions({ today, typed, onAdded }: SuggestionsProps): ReactElement {
+function Suggestions({ today, add, typed, onAdded }: SuggestionsProps): ReactElement {
   const suggestions = useSuggestions(today, typed);
   const [isExpanded, setExpanded] = useState(false);
   const [refused, setRefused] = useState<{ reason: string; listLength: number } | null>(null);
   const unasked = typed || today.focus.length === 0 ? SHOWN_UNASKED : 0;
   const shown = isExpanded && !typed ? suggestions : suggestions.slice(0, unasked);
 
-  function add(draft: FocusDraft): void {
+  function pick(draft: FocusDraft): void {
     const listLength = today.focus.length;
     if (!refusalToAdd(today, draft.refId)) onAdded();
-    addFocusItem(today, draft).catch((error: unknown) =>
-      setRefused({ reason: explainProblem(error), listLength }),
-    );
+    add(draft).catch((error: unknown) => setRefused({ reason: explainProblem(error), listLength }));
   }
 
   return (
@@ -45,7 +48,7 @@ function Suggestions({ today, typed, onAdded }: SuggestionsProps): ReactElement 
         <Tap
           key={draft.refId}
           label={t('focus.suggestions.add', draft)}
-          onPress={() => add(draft)}
+          onPress={() => pick(draft)}
           style={styles.suggestion}
         >
           <Icon name={draft.refType === 'bug' ? 'bug-outline' : 'ticket-outline'} size={18} color="muted" />
@@ -72,18 +75,17 @@ function Suggestions({ today, typed, onAdded }: SuggestionsProps): ReactElement 
   );
 }
 
-export function QuickAdd({ today }: { today: Today }): ReactElement {
-  const suggestedFrom = useDeferredValue(today);
+export const QuickAdd = memo(function QuickAdd({ today, add }: QuickAddProps): ReactElement {
   return (
     <Composer
       label={t('focus.quickAdd')}
       submitLabel={t('focus.quickAddSubmit')}
       maxLength={limits.title}
-      onSubmit={(text) => addFocusItem(today, { refType: 'free', refId: null, text })}
-      below={(typed, clear) => <Suggestions today={suggestedFrom} typed={typed} onAdded={clear} />}
+      onSubmit={(text) => add({ refType: 'free', refId: null, text })}
+      below={(typed, clear) => <Suggestions today={today} add={add} typed={typed} onAdded={clear} />}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   suggestion: {

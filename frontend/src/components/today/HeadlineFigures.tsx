@@ -8,7 +8,15 @@ import { formatNumber, formatPercent } from '@/lib/format';
 import { t } from '@/lib/i18n';
 import { colors, radius, space } from '@/theme';
 
-function Tile({ value, label, icon }: { value: string; label: string; icon?: IconName }): ReactElement {
+const Tile = memo(function Tile({
+  value,
+  label,
+  icon,
+}: {
+  value: string;
+  label: string;
+  icon?: IconName;
+}): ReactElement {
   return (
     <Column
       fill
@@ -29,7 +37,7 @@ function Tile({ value, label, icon }: { value: string; label: string; icon?: Ico
       </Text>
     </Column>
   );
-}
+});
 
 /** The three numbers and the one sentence that say how a sprint stands. */
 export const HeadlineFigures = memo(function HeadlineFigures({ view }: { view: SprintView }): ReactElement {
