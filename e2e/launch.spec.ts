@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { formSprintingTeam } from '../backend/test/support/teams';
+import { checkScreen } from './support/checkScreen';
 import { button } from './support/controls';
 import { expect, test, withSampleTeam } from './support/fixtures';
 
@@ -73,4 +74,27 @@ test('screens whose download failed are fetched again on a second try', async ({
   await page.unroute('**/laterParts*');
   await page.mouse.up();
   await expect(page.getByRole('heading', { name: 'Projects', level: 1 })).toBeVisible();
+});
+
+test('a tab that is older than the server’s build reloads on a second try', async ({ server, open }) => {
+  const page = await open((await formSprintingTeam(server)).member);
+  let visits = 0;
+  page.on('request', (request) => request.isNavigationRequest() && (visits += 1));
+  await page.route('**/laterParts*', (route) =>
+    visits > 1 ? route.continue() : route.fulfill({ status: 404 }),
+  );
+  await page.goto('/projects');
+  await button(page, 'Try again').click();
+  await expect(page.getByRole('heading', { name: 'Projects', level: 1 })).toBeVisible();
+});
+
+test('a launch that can’t fetch the app says so, and works on a second try', async ({ server, open }) => {
+  const page = await open((await formSprintingTeam(server)).member);
+  await page.route('**/assets/router-*', (route) => route.abort());
+  await page.goto('/');
+  await expect(page.getByRole('alert')).toHaveText(/^The app didn’t load/);
+  await checkScreen(page, 'launch-failed');
+  await page.unroute('**/assets/router-*');
+  await button(page, 'Try again').click();
+  await expect(chart(page)).toBeVisible();
 });

@@ -1,5 +1,6 @@
 // The app's files are classic scripts, not modules. Chromium compiles those for good when the service worker stores
 // them, and fetches one again after a failure. scripts/web/classicScripts.ts writes the calls to `chunks`.
+import { showLaunchFailure } from './launchFailure';
 
 type Chunk = (require: (file: string) => object, exports: object) => void;
 
@@ -32,8 +33,11 @@ function fetchOnce(file: string): Promise<unknown> | undefined {
   return fetches.get(file);
 }
 
+const fetchAll = (files: string[]): Promise<unknown> => Promise.all(files.map(fetchOnce));
+
 export const chunks = {
-  run,
   define: (file: string, chunk: Chunk): unknown => arrived.set(file, chunk),
-  fetch: (files: string[]): Promise<unknown> => Promise.all(files.map(fetchOnce)),
+  fetch: fetchAll,
+  launch: (files: [entry: string, ...string[]]): unknown =>
+    fetchAll(files).then(() => run(files[0]), showLaunchFailure),
 };

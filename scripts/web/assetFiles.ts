@@ -9,7 +9,7 @@ function glyphsNamed(glyphMapFile: string): Record<string, number> {
   const source = filesUnder(inApp('src'))
     .filter((file) => /\.tsx?$/.test(file))
     .map((file) => readFileSync(file, 'utf8'));
-  const quoted = new Set(source.join().match(/(?<=['"])[a-z-]+(?=['"])/g));
+  const quoted = new Set(source.join().match(/(?<=['"])[a-z\d-]+(?=['"])/g));
   const glyphs: Record<string, number> = JSON.parse(readFileSync(glyphMapFile, 'utf8'));
   return Object.fromEntries(Object.entries(glyphs).filter(([name]) => quoted.has(name)));
 }

@@ -6,7 +6,7 @@ const LAZY_IMPORT = /Promise\.resolve\(\)(?=\.then\(\(\) => [^;\n]*?require\("\.
 /** As the chunk that requires it writes its name. */
 const nameOf = (file: string): string => `./${basename(file)}`;
 
-/** A chunk's file and all that it needs, in no order. */
+/** A chunk's file, then all that it needs. */
 function withImports(file: string, chunks: Record<string, Pick<RenderedChunk, 'imports'>>): string[] {
   const files = new Set([file]);
   files.forEach((each) => chunks[each]?.imports.forEach((needed) => files.add(needed)));
@@ -18,11 +18,10 @@ export const classicScripts: Plugin = {
   name: 'classic-scripts',
   renderChunk(source, { fileName, isEntry }, { format }, { chunks }) {
     if (format !== 'cjs') return null;
-    const fetching = (_: string, file: string): string =>
-      `chunks.fetch(${JSON.stringify(withImports(`assets/${file}`, chunks).map(nameOf))})`;
+    const filesOf = (file: string): string => JSON.stringify(withImports(file, chunks).map(nameOf));
     const name = JSON.stringify(nameOf(fileName));
-    const body = source.replace(LAZY_IMPORT, fetching);
-    const start = isEntry ? `${fetching('', basename(fileName))}.then(() => chunks.run(${name}));` : '';
+    const body = source.replace(LAZY_IMPORT, (_, file) => `chunks.fetch(${filesOf(`assets/${file}`)})`);
+    const start = isEntry ? `chunks.launch(${filesOf(fileName)});` : '';
     return {
       code: `chunks.define(${name}, function (require, exports) { 'use strict'; ${body}\n});${start}`,
       map: null,

@@ -24,6 +24,14 @@ async function download(): Promise<void> {
   );
 }
 
+/** If the server answers and the download still fails, it has a newer build, without this one's files. */
+async function retry(): Promise<void> {
+  await download();
+  if (useDownload.getState().parts) return;
+  const health = await fetch('/api/health').catch(() => null);
+  if (health?.ok) location.reload();
+}
+
 function awaiting<Name extends keyof LaterParts>(name: Name, Meanwhile: ComponentType): LaterParts[Name] {
   return function Later(props: object): ReactElement {
     const Part = useDownload(({ parts }) => parts?.[name]) as ComponentType | undefined;
@@ -48,7 +56,7 @@ function WaitingScreen(): ReactElement {
   const status = error ? 'failed' : 'loading';
   return (
     <Screen>
-      <Loaded read={{ data: undefined, status, error, refetch: download }}>{() => null}</Loaded>
+      <Loaded read={{ data: undefined, status, error, refetch: retry }}>{() => null}</Loaded>
     </Screen>
   );
 }
