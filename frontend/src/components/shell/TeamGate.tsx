@@ -1,5 +1,5 @@
 import { Redirect, Stack } from 'expo-router';
-import { useDeferredValue, useEffect, useMemo, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
 import { SignInGate } from '@/components/account/SignInGate';
 import { Loaded, Screen } from '@/components/ui';
 import { useCalendarFollowUp } from '@/hooks/useCalendarFollowUp';
@@ -41,9 +41,12 @@ function HeadStart(): null {
   return null;
 }
 
+function AfterFirstPaint({ children }: { children: ReactNode }): ReactNode {
+  return useDeferredValue(true, false) && children;
+}
+
 function SignedIn(): ReactElement {
   const read = useMeRead();
-  const hasPainted = useDeferredValue(read.status === 'ready', false);
   const { user, team, role } = read.data ?? {};
   const me = useMemo(
     () => (user && team && role ? { user, team, role, isLead: role === 'lead' } : null),
@@ -63,8 +66,10 @@ function SignedIn(): ReactElement {
         <Stack.Screen name="(tabs)" />
         <Stack.Screen name="task/[id]" options={{ presentation: 'transparentModal', animation: 'none' }} />
       </Stack>
-      {hasPainted && <BackgroundWork />}
-      {hasPainted && <TodayUpkeep />}
+      <AfterFirstPaint>
+        <BackgroundWork />
+        <TodayUpkeep />
+      </AfterFirstPaint>
     </TeammateContext>
   );
 }

@@ -1,10 +1,11 @@
 import type { SprintView } from '@cockpit/core/schemas/sprintView';
 import type { Today } from '@cockpit/core/schemas/today';
 import { useDeferredValue, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { BurndownCard } from '@/components/burndown/BurndownCard';
 import { FocusSection } from '@/components/focus/FocusSection';
 import { BudgetCard } from '@/components/spend/BudgetCard';
-import { Column, SideBySide } from '@/components/ui';
+import { Card, Column, SideBySide } from '@/components/ui';
 import { useIsWide } from '@/hooks/useIsWide';
 import { NoSprint } from './NoSprint';
 import { AroundTheTeam, ComingUp } from './TeamSections';
@@ -13,7 +14,7 @@ export function TodayColumns({ today, view }: { today: Today; view: SprintView |
   const isWide = useIsWide();
   // The chart and the focus list paint first, at launch and after each tick.
   const rest = useDeferredValue<Today | null>(today, null);
-  const budgeted = useDeferredValue(view);
+  const budgeted = useDeferredValue<SprintView | null | undefined>(view, null);
   const comingUp = rest && <ComingUp nextDemo={rest.nextDemo} />;
   return (
     <SideBySide>
@@ -21,6 +22,7 @@ export function TodayColumns({ today, view }: { today: Today; view: SprintView |
         <Column>
           {view ? <BurndownCard view={view} /> : <NoSprint />}
           {budgeted?.budget && <BudgetCard view={budgeted} />}
+          {budgeted === null && view?.budget && <Card tone="warm" style={styles.budgetToCome} />}
         </Column>
         {isWide && comingUp}
       </Column>
@@ -32,3 +34,5 @@ export function TodayColumns({ today, view }: { today: Today; view: SprintView |
     </SideBySide>
   );
 }
+
+const styles = StyleSheet.create({ budgetToCome: { height: 240 } });

@@ -2,6 +2,7 @@ import NetInfo from '@react-native-community/netinfo';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import { onBrowserConnectionChange } from '@/services/browser';
+import { whenShown } from '../firstScreen';
 import type { Realtime } from '../realtime';
 
 const PROBE_EVERY_MS = 3_000;
@@ -52,7 +53,15 @@ export function watchReachability(
     () => foreground.remove(),
     realtime.on('disconnect', check),
     realtime.on('connect', () => onlineManager.isOnline() || check()),
-    ...(serverUrl === null ? [] : [watchNetInfo(serverUrl, check), onBrowserConnectionChange(check)]),
   ];
-  return () => stops.forEach((stop) => stop());
+  let isStopped = false;
+  // Until then the first screen's own requests tell.
+  void whenShown().then(() => {
+    if (serverUrl !== null && !isStopped)
+      stops.push(watchNetInfo(serverUrl, check), onBrowserConnectionChange(check));
+  });
+  return () => {
+    isStopped = true;
+    stops.forEach((stop) => stop());
+  };
 }
