@@ -5,6 +5,8 @@ import type { FastifyInstance } from 'fastify';
 // These carry a hash of their content in their names.
 const HASHED_FILES = /[\\/]assets[\\/][^\\/]+$/;
 
+export const isPageAddress = (url: string): boolean => !/^\/(api|assets)\//.test(url);
+
 /** Serves the web build, with its page for any address that the app routes itself. */
 export async function serveWebBuild(app: FastifyInstance, folder: string | undefined): Promise<void> {
   if (folder) {
@@ -20,7 +22,7 @@ export async function serveWebBuild(app: FastifyInstance, folder: string | undef
     });
   }
   app.setNotFoundHandler((request, reply) => {
-    const isPage = ['GET', 'HEAD'].includes(request.method) && !/^\/(api|assets)\//.test(request.url);
+    const isPage = ['GET', 'HEAD'].includes(request.method) && isPageAddress(request.url);
     if (!folder || !isPage) throw notFound();
     return reply.sendFile('index.html');
   });

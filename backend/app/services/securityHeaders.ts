@@ -2,9 +2,12 @@ import { hash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import helmet from 'helmet';
+import { isPageAddress } from '../routers/web';
 import type { Settings } from '../settings';
 
 const SELF = "'self'";
+
+type SetHeaders = ReturnType<typeof helmet>;
 
 function inlineScriptHashes(webFolder: string): string[] {
   const page = readFileSync(join(webFolder, 'index.html'), 'utf8');
@@ -13,10 +16,7 @@ function inlineScriptHashes(webFolder: string): string[] {
 }
 
 /** The page may load from and talk to its own server, and to Sentry only when that is set up. */
-export function securityHeaders(
-  settings: Settings,
-  webFolder: string | undefined,
-): ReturnType<typeof helmet> {
+function headersAllowing(settings: Settings, scriptHashes: string[]): SetHeaders {
   const crashReports = settings.EXPO_PUBLIC_SENTRY_DSN
     ? [new URL(settings.EXPO_PUBLIC_SENTRY_DSN).origin]
     : [];
@@ -25,7 +25,7 @@ export function securityHeaders(
       useDefaults: false,
       directives: {
         defaultSrc: [SELF],
-        scriptSrc: [SELF, ...(webFolder ? inlineScriptHashes(webFolder) : [])],
+        scriptSrc: [SELF, ...scriptHashes],
         // React Native for Web writes its styles into the page.
         styleSrc: [SELF, "'unsafe-inline'"],
         imgSrc: [SELF, 'blob:', 'data:'],
@@ -42,4 +42,13 @@ export function securityHeaders(
     },
     xFrameOptions: { action: 'deny' },
   });
+}
+
+/** The page is hashed on each visit, since an upgrade replaces it on disk before the server restarts. */
+export function securityHeaders(settings: Settings, webFolder: string | undefined): SetHeaders {
+  const usual = headersAllowing(settings, []);
+  return (request, response, next) => {
+    const isPage = webFolder && isPageAddress(request.url ?? '');
+    (isPage ? headersAllowing(settings, inlineScriptHashes(webFolder)) : usual)(request, response, next);
+  };
 }
