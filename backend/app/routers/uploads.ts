@@ -1,8 +1,8 @@
 import { createHash } from 'node:crypto';
 import { dispatch } from '@cockpit/core/api/dispatch';
 import { invalid } from '@cockpit/core/api/errors';
-import { route } from '@cockpit/core/api/route';
-import { readImage, uploadRoute } from '@cockpit/core/features/designs/images';
+import { route, type Route } from '@cockpit/core/api/route';
+import { checkImageInReach, uploadRoute } from '@cockpit/core/features/designs/images';
 import { imageTooLarge } from '@cockpit/core/rules/designs';
 import { limits } from '@cockpit/core/rules/limits';
 import { imageRequest, pictureSchema, type Picture } from '@cockpit/core/schemas/designs';
@@ -10,7 +10,8 @@ import { nothing } from '@cockpit/core/schemas/fields';
 import { fastifyMultipart } from '@fastify/multipart';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { cookieToken } from '../services/credentials';
-import { toPicture, toSmallPicture } from '../services/images';
+import { toPicture } from '../services/images';
+import { createSmallPictures } from '../services/smallPictures';
 import { requestEnvelope } from './api';
 import type { RouterOptions } from './options';
 
@@ -34,14 +35,20 @@ const senderCheck = route({
   run: async () => undefined,
 });
 
-const imageRoute = route({
-  summary: 'An image that the team uploaded',
-  access: 'member',
-  input: imageRequest,
-  output: pictureSchema,
-  run: (context, { id, size }) =>
-    size === 'small' ? toSmallPicture(() => readImage(context, id)) : readImage(context, id),
-});
+function createImageRoute(): Route {
+  const smallPicture = createSmallPictures();
+  return route({
+    summary: 'An image that the team uploaded',
+    access: 'member',
+    input: imageRequest,
+    output: pictureSchema,
+    async run(context, { id, size }) {
+      await checkImageInReach(context, id);
+      const load = (): Promise<Picture> => context.store.images.require(id);
+      return size === 'small' ? smallPicture(`${context.team.id} ${id}`, load) : load();
+    },
+  });
+}
 
 async function readUpload(request: FastifyRequest): Promise<Buffer> {
   const part = await request.file().catch(() => undefined);
@@ -70,6 +77,7 @@ export async function uploadsRouter(app: FastifyInstance, { ports, settings }: R
     return reply.code(status).header('cache-control', 'no-store').send(body);
   });
 
+  const imageRoute = createImageRoute();
   app.get('/uploads/:id', async (request, reply) => {
     const envelope = requestEnvelope(settings, request);
     const { body } = await dispatch(ports, imageRoute, {

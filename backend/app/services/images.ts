@@ -52,24 +52,19 @@ export async function toPicture(bytes: Buffer): Promise<Picture> {
   return inTurn(() => redraw(bytes, format));
 }
 
-// A queue of its own, so that a grid doesn't wait for someone's upload.
-const inTurnToShrink = takingTurns();
-
-/** A small WebP of the same proportions. The original is loaded only in its turn, since a grid asks for many. */
-export function toSmallPicture(load: () => Promise<Picture>): Promise<Picture> {
-  return inTurnToShrink(async () => {
-    const [sharp, { bytes, width, height }] = await Promise.all([loadSharp(), load()]);
-    const scale = Math.min(
-      1,
-      SMALL.shorterSide / Math.min(width, height),
-      SMALL.longerSide / Math.max(width, height),
-    );
-    const scaled = (side: number): number => Math.max(1, Math.round(side * scale));
-    const size = { width: scaled(width), height: scaled(height) };
-    const small = await sharp(bytes)
-      .resize({ ...size, fit: 'fill' })
-      .webp({ effort: 2 })
-      .toBuffer();
-    return { ...size, bytes: small, contentType: 'image/webp' };
-  });
+/** A small WebP of the same proportions. */
+export async function shrink({ bytes, width, height }: Picture): Promise<Picture> {
+  const sharp = await loadSharp();
+  const scale = Math.min(
+    1,
+    SMALL.shorterSide / Math.min(width, height),
+    SMALL.longerSide / Math.max(width, height),
+  );
+  const scaled = (side: number): number => Math.max(1, Math.round(side * scale));
+  const size = { width: scaled(width), height: scaled(height) };
+  const small = await sharp(bytes)
+    .resize({ ...size, fit: 'fill' })
+    .webp({ effort: 2 })
+    .toBuffer();
+  return { ...size, bytes: small, contentType: 'image/webp' };
 }

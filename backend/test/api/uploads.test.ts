@@ -4,6 +4,7 @@ import { DAY_MS } from '@cockpit/core/rules/dates';
 import { limits } from '@cockpit/core/rules/limits';
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
+import { createSmallPictures } from '../../app/services/smallPictures';
 import { startSprintingTeam } from '../support/api';
 import { addDesign, download, twoColours, upload } from '../support/pictures';
 import { PASSWORD } from '../support/server';
@@ -59,6 +60,19 @@ describe('uploads', () => {
       hasAlpha: true,
     });
     expect((await download(server, member, `${imageUrl}?size=tiny`)).json()).toMatchObject({ field: 'size' });
+  });
+
+  it('shrinks an image once for all who ask, until newer ones push it out', async () => {
+    const smallPicture = createSmallPictures(1_000);
+    const loaded: string[] = [];
+    const ask = (key: string) =>
+      smallPicture(key, async () => {
+        loaded.push(key);
+        return { bytes: png, width: 128, height: 64, contentType: 'image/png' };
+      });
+    await Promise.all([...'aaa'].map(ask));
+    for (const key of 'abba') await ask(key);
+    expect(loaded.join('')).toBe('aba');
   });
 
   it('takes a file of exactly 20 MB, and names the size for one byte more', async () => {
@@ -118,6 +132,7 @@ describe('uploads', () => {
     const { server, lead, member, project } = await startSprintingTeam();
     const imageUrl = (await addDesign(server, member, project.id)).imageUrl + query;
     const strangers = await formTeam(server, { domain: 'example.org' });
+    expect((await download(server, member, imageUrl)).statusCode).toBe(200);
     expect((await download(server, { token: undefined }, imageUrl)).statusCode).toBe(401);
     expect((await download(server, strangers.lead, imageUrl)).statusCode).toBe(404);
 

@@ -1,15 +1,15 @@
 import { oldestFirst } from '../offline/rowChanges';
 import type { TeamRecord } from '../schemas/teams';
 import type { Engine, Selection, StoredRow } from './engine';
+import { OLDEST_FIRST } from './paging';
 import { shelvesOf, type KeptRead } from './shelves';
-import { CREATION_ORDER } from './table';
 import { joinIds, type Written } from './written';
 
 type OrderedRow = StoredRow & { id: string; seq: number };
 
 /** All the rows that match, oldest first, so that one row's change can't bring in or push out another. */
 function isWholeList({ where, columns, orderBy, after, limit }: Selection): boolean {
-  return orderBy === CREATION_ORDER && !columns && !after && limit === undefined && where.id === undefined;
+  return orderBy === OLDEST_FIRST && !columns && !after && limit === undefined && where.id === undefined;
 }
 
 /** Reads only the rows that were written. It answers the same array when none of them concerns the list. */

@@ -1,6 +1,7 @@
 import { notFound } from '../api/errors';
 import type { TableName } from '../schemas/tables';
 import type { Engine, Order, Scalar, Selection, StoredRow, Where } from './engine';
+import { OLDEST_FIRST } from './paging';
 import { joinIds, type Written, type WrittenIds } from './written';
 
 export interface Query<Row> {
@@ -10,8 +11,6 @@ export interface Query<Row> {
   after?: readonly Scalar[];
   limit?: number;
 }
-
-export const CREATION_ORDER = [['seq', 'asc']] as const;
 
 /** One table's typed rows. With a team id it can neither see nor touch another team's. */
 export class Table<Row extends { id: string }> {
@@ -116,7 +115,7 @@ export class Table<Row extends { id: string }> {
   private selection({ where = {}, orderBy, after, limit }: Query<Row>): Selection {
     return {
       where: this.scoped(where),
-      orderBy: orderBy ?? (this.teamId ? CREATION_ORDER : undefined),
+      orderBy: orderBy ?? (this.teamId ? OLDEST_FIRST : undefined),
       after,
       limit,
     };

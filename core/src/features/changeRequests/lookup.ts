@@ -25,6 +25,7 @@ export function checkUndecided(request: ChangeRequest): void {
     throw conflict('request_locked', `This request was ${request.state}, so it’s locked`);
 }
 
+/** Picks rather than counts, since the shared store keeps only lists. */
 export async function countLeads({ store }: TeamScope): Promise<number> {
   return (await store.members.pick(['id'], { where: { role: 'lead', leftAt: null } })).length;
 }

@@ -35,10 +35,11 @@ export function uploadRoute(picture: Picture): Route {
   });
 }
 
-export async function readImage(scope: TeamScope, id: string): Promise<Picture> {
-  const image = await scope.store.images.require(id);
+/** Answers 404 for another team's image or a deleted project's, without reading its bytes. */
+export async function checkImageInReach(scope: TeamScope, id: string): Promise<void> {
+  const [image] = await scope.store.images.pick(['projectId'], { where: { id } });
+  if (!image) throw notFound();
   if (image.projectId) await requireProject(scope, image.projectId);
-  return image;
 }
 
 /** Gives an upload to one design, and answers its size. */
