@@ -63,6 +63,15 @@ async function checkIsWholeBackup(scratch: string, file: string): Promise<void> 
   if (!isWhole) throw new SetupError(`${file} is damaged or is not a backup. Nothing was changed.`);
 }
 
+/**
+ * Past every revision that a device or a running server has seen, which makes their caches stale. The clock
+ * stands in for the revisions of a database that was lost.
+ */
+async function unusedRevision(db: Kysely<Schema>, now: Date): Promise<number> {
+  const top = await db.selectFrom('teams').select('revision').orderBy('revision', 'desc').limit(1).execute();
+  return Math.max(Number(top[0]?.revision ?? 0) + 1, Math.floor(now.getTime() / 1000));
+}
+
 export interface RestoreOptions {
   overwrite: boolean;
   now: Date;
@@ -89,10 +98,9 @@ export function loadBackupInto(
         if (!overwrite && (await to.selectFrom('users').select('id').limit(1).executeTakeFirst())) {
           throw new SetupError('This database already holds data. Add --force to replace all of it.');
         }
+        const revision = await unusedRevision(to, now);
         for (const { name } of tables.toReversed()) await to.deleteFrom(name).execute();
         const rowCount = await copyRows(tables, backup, to);
-        // Devices have seen revisions from after the backup. A jump past them all makes every cache stale.
-        const revision = Math.floor(now.getTime() / 1000);
         await to.updateTable('teams').set({ revision }).where('revision', '<', revision).execute();
         return rowCount;
       });

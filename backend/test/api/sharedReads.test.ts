@@ -39,6 +39,9 @@ async function formWorkingTeam(server: TestServer, domain: string) {
   return { lead, people, store: teamStore(server.ports.engine, team.id) };
 }
 
+// Both teams use these, and bring a deleted entry back by its id.
+const REUSED_IDS = ['1', '2'].map((digit) => `00000000-0000-4000-8000-00000000000${digit}`);
+
 type WorkingTeam = Awaited<ReturnType<typeof formWorkingTeam>>;
 
 /** A request that is often valid, by the Lead or by anyone. A refused one must leave no trace either. */
@@ -66,15 +69,26 @@ async function randomWrite(
     [person, 'POST /imports', { sprintId, rows }],
     [lead, 'POST /spend', { sprintId, amount: `${points + 1}` }],
     [lead, 'DELETE /spend/:id', { id: await idIn('spend') }],
+    [lead, 'POST /spend', { id: pick(REUSED_IDS), sprintId, amount: `${points + 1}` }],
+    [lead, 'DELETE /spend/:id', { id: pick(REUSED_IDS) }],
+    [lead, 'PATCH /spend/:id', { id: await idIn('spend'), amount: `${points + 1}` }],
     [lead, 'POST /events', { sprintId, kind: 'demo', title, startsAt, durationMin: 30 }],
     [lead, 'DELETE /events/:id', { id: await idIn('events') }],
     [person, 'POST /focus', { date, refType: 'free', text: title }],
     [person, 'POST /focus', { date, refType: 'task', refId: id }],
     [person, 'PATCH /focus/:id', { ...focusItem, done: true }],
+    [
+      person,
+      'POST /builds',
+      { projectId, platform: 'ios', version: title, buildNumber: 1, reviewerId: lead.id },
+    ],
+    [lead, 'POST /builds/:id/result', { id: await idIn('builds'), result: 'passed' }],
     [person, 'POST /change-requests', { projectId, title, pointsDelta: points + 1 }],
     [person, 'POST /change-requests/:id/propose', request],
     [lead, 'POST /change-requests/:id/propose', request],
     [lead, 'POST /change-requests/:id/decision', { ...request, decision: 'approved' }],
+    [lead, 'DELETE /change-requests/:id', request],
+    [lead, 'PATCH /team', { timeZone: pick(['Pacific/Kiritimati', 'America/Los_Angeles']) }],
     [lead, 'POST /sprints', { ...USUAL_SPRINT, projectId, name: title }],
     [lead, 'PATCH /sprints/:id', { id: sprintId, name: title }],
     [lead, 'POST /sprints/:id/start', { id: sprintId }],
@@ -115,8 +129,10 @@ describe('shared reads', { timeout: 600_000 }, () => {
     for (let step = 0; step < 200; step += 1) {
       const team = teams[Number(roll(5) === 0)]!;
       const write = await randomWrite(team, clock.now().toISOString(), roll);
+      const rival = roll(4) === 0 && (await randomWrite(team, clock.now().toISOString(), roll));
       const [{ status }] = await Promise.all([
         ask(roll(8) ? ports : second, ...write),
+        rival && ask(roll(4) ? ports : second, ...rival),
         roll(4) === 0 && ask(ports, team.lead, 'GET /today'),
       ]);
       accepted += Number(status < 300);
@@ -132,6 +148,77 @@ describe('shared reads', { timeout: 600_000 }, () => {
     await runUpkeep({ ...ports, clock: later });
     expect(await team.store.projects.count({ archived: true })).toBe(0);
     for (const each of teams) await compare(each);
+  });
+
+  it('follow a project, a spend entry and a focus item that are deleted and brought back', async () => {
+    const { lead, project, sprint } = await startSprintingTeam();
+    const date = '2027-03-04';
+    const entry = await lead.call('POST /spend', { sprintId: sprint.id, amount: '100' });
+    const item = await lead.call('POST /focus', { date, refType: 'free', text: 'Call the harbour' });
+    async function today() {
+      const { sprints, focus } = await lead.call('GET /today');
+      return [sprints.map(({ budget }) => budget?.spent), focus.length];
+    }
+    expect(await today()).toEqual([['100.00'], 1]);
+
+    await lead.call('DELETE /spend/:id', { id: entry.id });
+    await lead.call('DELETE /focus/:id', { id: item.id });
+    expect(await today()).toEqual([['0.00'], 0]);
+    await lead.call('POST /spend', { id: entry.id, sprintId: sprint.id, amount: '100' });
+    await lead.call('POST /focus/restore', { date, items: [item] });
+    await lead.call('DELETE /projects/:id', { id: project.id });
+    expect(await today()).toEqual([[], 1]);
+    await lead.call('POST /projects/:id/restore', { id: project.id });
+    expect(await today()).toEqual([['100.00'], 1]);
+  });
+
+  it.each([true, false])('are right after a write whose commit fails, stored: %s', async (isStored) => {
+    const { server, lead, sprint } = await startSprintingTeam();
+    const { engine } = server.ports;
+    const lost = new Error('connection lost');
+    const ports = anotherInstance(server.ports, {
+      async transaction(work) {
+        await engine.transaction((inner) => work(inner).then(() => isStored || Promise.reject(lost)));
+        throw lost;
+      },
+    });
+    const task = { sprintId: sprint.id, title: 'Work', points: 5, status: 'done' };
+    await ask(ports, lead, 'GET /today');
+    await expect(ask(ports, lead, 'POST /tasks', task)).rejects.toBe(lost);
+    expect((await ask(ports, lead, 'GET /today')).body.sprints[0].burndown.remaining).toBe(
+      isStored ? 15 : 20,
+    );
+  });
+
+  it('turn to the next day at midnight in the sprint’s zone, whatever the team’s has become', async () => {
+    const { server, lead, member, sprint } = await startSprintingTeam({ timeZone: 'Asia/Tokyo' });
+    const view = async () => (await lead.call('GET /today')).sprints[0]!;
+    await lead.call('PATCH /team', { timeZone: 'America/Los_Angeles' });
+    server.clock.set('2027-03-04T14:59:59.999Z');
+    expect((await view()).today).toBe('2027-03-04');
+    server.clock.advance(1);
+    expect((await view()).today).toBe('2027-03-05');
+    expect(await view()).toEqual(await member.call('GET /sprints/:id', { id: sprint.id }));
+  });
+
+  it('keep only so many days of charts, which run from a sprint’s start to today', async () => {
+    const { server, lead } = await startSprintingTeam();
+    const route = 'GET /sprints/:id';
+    const view = async (id: string) => {
+      const request = { route, input: { id }, token: lead.token, clientAddress: 'test' };
+      return (await dispatch(server.ports, routeTable.get(route), request)).body;
+    };
+    const ids = [];
+    for (const letter of 'ABCDEFGHIJKL') {
+      const { id: projectId } = await lead.call('POST /projects', { name: letter, key: `X${letter}` });
+      const dates = { startDate: '2000-01-03', endDate: '2000-01-14' };
+      const { id } = await lead.call('POST /sprints', { ...USUAL_SPRINT, ...dates, projectId });
+      ids.push((await lead.call('POST /sprints/:id/start', { id })).id);
+    }
+    const first = await view(ids[0]!);
+    expect((await view(ids[0]!)) === first).toBe(true);
+    for (const id of ids) await view(id);
+    expect((await view(ids[0]!)) === first).toBe(false);
   });
 
   it('read only the task that was written', async () => {

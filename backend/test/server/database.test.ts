@@ -6,6 +6,7 @@ import { SAMPLE_PASSWORD, samplePeople } from '@cockpit/core/stand-in/sample/cas
 import { sql, type Kysely } from 'kysely';
 import { expect, it, onTestFinished } from 'vitest';
 import { buildApp } from '../../app/app';
+import { loadBackupInto, writeBackup } from '../../app/db/backup';
 import { migrate, migrations, schemaVersion } from '../../app/db/migrate';
 import { createSqlEngine } from '../../app/db/sqlEngine';
 import { openSqlite } from '../../app/db/sqlite';
@@ -62,6 +63,24 @@ it('acknowledges no edit once its file is gone', async () => {
     status: 503,
     body: { code: 'database_unavailable' },
   });
+});
+
+it('answers Today from the backup that another process restored last, whatever the clock says', async () => {
+  const { file, db, ports, server } = await serveFile();
+  const { member, sprint } = await formSprintingTeam(server);
+  const folder = scratchFolder();
+  await writeBackup(db, join(folder, 'before'));
+  await addTask(member, sprint.id, 'New');
+  await writeBackup(db, join(folder, 'after'));
+
+  const other = openSqlite(file);
+  onTestFinished(() => other.destroy());
+  async function restore(name: string) {
+    const options = { overwrite: true, now: ports.clock.now(), scratchFolder: folder };
+    await loadBackupInto(other, join(folder, name), options);
+    return (await member.call('GET /today')).sprints[0]!.tasks.length;
+  }
+  expect([await restore('before'), await restore('after'), await restore('before')]).toEqual([0, 1, 0]);
 });
 
 it('logs JSON lines with no secret and no team text, also when a failure quotes them', async () => {

@@ -6,8 +6,19 @@ import type { SprintView } from '../../schemas/sprintView';
 import type { Task } from '../../schemas/tasks';
 import { SOONEST_FIRST } from '../../store/paging';
 
+// The chart of a sprint that was never closed can run for years, which the size of its rows doesn't show.
+const CHART_DAYS_KEPT = 100_000;
+
 // A view lasts no longer than the shared list of its tasks.
-const views = new WeakMap<Task[], SprintView>();
+let views = new WeakMap<Task[], SprintView>();
+let chartDays = 0;
+
+function keep(view: SprintView): SprintView {
+  if (chartDays > CHART_DAYS_KEPT) [views, chartDays] = [new WeakMap(), 0];
+  chartDays += view.burndown.days.length;
+  views.set(view.tasks, view);
+  return view;
+}
 
 function isMadeOf(view: SprintView, { sprint, ...shared }: SprintRows): boolean {
   return (
@@ -33,8 +44,5 @@ export async function readSprintView({ sharedStore, now }: TeamScope, sprint: Sp
   const today = dayInZone(now, sprint.timeZone);
   const known = views.get(rows.tasks);
   if (known?.today === today && isMadeOf(known, rows)) return known;
-
-  const view = Object.freeze(withFigures(rows, today));
-  views.set(rows.tasks, view);
-  return view;
+  return keep(Object.freeze(withFigures(rows, today)));
 }
