@@ -42,15 +42,16 @@ function engineOn(db: Kysely<Schema>, shared: Shared): Engine {
       return (packed ? unpackRows(names, rows[0]?.packed) : rows).map((row) => decodeRow(columns, row));
     },
 
-    async aggregate(table, { where, groupBy, sumOf }) {
+    async aggregate(table, { where, groupBy, sumOf, maxOf }) {
       const columns = columnsOf[table];
       const values: unknown[] = [];
       const terms = termsOf(columns, where, values);
-      const { rows } = await run({ kind: 'aggregate', table, terms, groupBy, sumOf }, values);
-      return rows.map(({ group, count, sum }) => ({
+      const { rows } = await run({ kind: 'aggregate', table, terms, groupBy, sumOf, maxOf }, values);
+      return rows.map(({ group, count, sum, max }) => ({
         group: groupBy && decodeRow(columns, { [groupBy]: group })[groupBy],
         count: Number(count),
         sum: Number(sum),
+        max: Number(max),
       }));
     },
 

@@ -14,7 +14,7 @@ export type Statement = { table: string } & (
       /** Answers all rows as one JSON text, which SQLite hands over in half the time. */
       packed: boolean;
     }
-  | { kind: 'aggregate'; terms: Term[]; groupBy?: string; sumOf?: string }
+  | { kind: 'aggregate'; terms: Term[]; groupBy?: string; sumOf?: string; maxOf?: string }
   | { kind: 'insert'; columns: string[]; rowCount: number }
   | { kind: 'update'; terms: Term[]; fields: Record<string, Slot> }
   | { kind: 'remove'; terms: Term[] }
@@ -42,13 +42,14 @@ function build(db: Kysely<Schema>, statement: Statement): Compilable {
       return db.selectFrom(query.as('found')).select(sql`json_group_array(${row})`.as('packed'));
     }
     case 'aggregate': {
-      const { terms, groupBy, sumOf } = statement;
+      const { terms, groupBy, sumOf, maxOf } = statement;
       const query = db
         .selectFrom(table)
         .select([
           (groupBy ? sql.ref(groupBy) : sql`null`).as('group'),
           sql`count(*)`.as('count'),
           (sumOf ? sql`sum(${sql.ref(sumOf)})` : sql`0`).as('sum'),
+          (maxOf ? sql`max(${sql.ref(maxOf)})` : sql`0`).as('max'),
         ])
         .where(whereClause(terms));
       return groupBy ? query.groupBy(groupBy) : query;

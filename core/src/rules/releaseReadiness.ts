@@ -19,8 +19,10 @@ export const emptyTally: ReleaseTally = {
   seriousBugs: 0,
 };
 
+export const READY_BUILD = { signed: true, status: 'passed' } as const;
+
 export function isBuildReady(build: Pick<Build, 'signed' | 'status'>): boolean {
-  return build.signed && build.status === 'passed';
+  return build.signed === READY_BUILD.signed && build.status === READY_BUILD.status;
 }
 
 export function isBlockingBug(bug: Pick<Bug, 'severity' | 'status'>): boolean {
@@ -36,22 +38,17 @@ export function newestBuilds<Listed extends Pick<Build, 'platform' | 'buildNumbe
   return (['ios', 'api'] as const).flatMap((platform) => newest.get(platform) ?? []);
 }
 
-export function tallyBuilds(
-  builds: readonly Pick<Build, 'platform' | 'buildNumber' | 'signed' | 'status'>[],
-): Pick<ReleaseTally, 'platforms' | 'platformsReady'> {
-  const newest = newestBuilds(builds);
-  return { platforms: newest.length, platformsReady: newest.filter(isBuildReady).length };
-}
-
 export function tallyPath({ tasks, changeRequests, builds, bugs }: ReleasePath): ReleaseTally {
   const done = tasks.filter(({ status }) => status === 'done');
+  const newest = newestBuilds(builds);
   return {
     tasks: tasks.length,
     tasksDone: done.length,
     points: sumPoints(tasks),
     pointsDone: sumPoints(done),
     changesUndecided: changeRequests.filter(({ state }) => state === 'proposed').length,
-    ...tallyBuilds(builds),
+    platforms: newest.length,
+    platformsReady: newest.filter(isBuildReady).length,
     seriousBugs: bugs.filter(isBlockingBug).length,
   };
 }

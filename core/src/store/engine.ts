@@ -34,12 +34,14 @@ export interface GroupTotal {
   group: unknown;
   count: number;
   sum: number;
+  max: number;
 }
 
 export interface Grouping {
   where: Where<StoredRow>;
   groupBy?: string;
   sumOf?: string;
+  maxOf?: string;
 }
 
 /** The store port: what memory, SQLite and PostgreSQL each provide. Use cases reach it through `Table`. */

@@ -67,6 +67,16 @@ export class Table<Row extends { id: string }> {
     return new Map(totals.map(({ group, count, sum }) => [group as Row[Column], { count, sum }]));
   }
 
+  /** For each value of a column, the highest `maxOf` among the rows that have it. */
+  async highestBy<Column extends keyof Row & string>(
+    groupBy: Column,
+    where: Where<Row>,
+    maxOf: keyof Row & string,
+  ): Promise<Map<Row[Column], number>> {
+    const totals = await this.engine.aggregate(this.name, { where: this.scoped(where), groupBy, maxOf });
+    return new Map(totals.map(({ group, max }) => [group as Row[Column], max]));
+  }
+
   async insert(row: Row): Promise<Row> {
     await this.insertAll([row]);
     return row;

@@ -2,13 +2,20 @@ import type { MemberContext } from '../../api/context';
 import { openBugStatuses } from '../../rules/bugs';
 import type { Workflow } from '../../schemas/projects';
 import type { ReviewItem } from '../../schemas/reviews';
+import { NEWEST_FIRST } from '../../store/paging';
 import { readReviewQueue } from '../reviews/queue';
+
+const OWN_DESIGNS_WATCHED = 1_000;
 
 export async function readWorkflow(context: MemberContext, projectId: string): Promise<Workflow> {
   const { store, user } = context;
   const queue = await readReviewQueue(context, [projectId]);
   const queued = (type: ReviewItem['type']): number => queue.filter((item) => item.type === type).length;
-  const ownDesigns = await store.designs.pick(['id'], { where: { projectId, createdBy: user.id } });
+  const ownDesigns = await store.designs.pick(['id'], {
+    where: { projectId, createdBy: user.id },
+    orderBy: NEWEST_FIRST,
+    limit: OWN_DESIGNS_WATCHED,
+  });
   const openPins = { projectId, resolved: false };
   const builds = { projectId, deletedAt: null };
   const openBugs = { projectId, status: { in: openBugStatuses } };

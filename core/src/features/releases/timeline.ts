@@ -1,6 +1,7 @@
 import type { TeamScope } from '../../api/context';
 import { openBugStatuses, seriousSeverities } from '../../rules/bugs';
-import { tallyBuilds } from '../../rules/releaseReadiness';
+import { READY_BUILD } from '../../rules/releaseReadiness';
+import { buildSchema, type Build } from '../../schemas/builds';
 import type { Page, PageRequest } from '../../schemas/pages';
 import { releaseSchema, type Release, type ReleaseTally, type TimelineEntry } from '../../schemas/releases';
 import type { Where } from '../../store/engine';
@@ -10,12 +11,20 @@ type Listed = Omit<Release, 'notes'>;
 
 const listedColumns = releaseSchema.omit({ notes: true }).keyof().options;
 
-/** Tallies any number of one project's releases in five queries. */
+/** For each version that has a build among these, whether its newest one is ready. */
+async function readiness({ store }: TeamScope, among: Where<Build>): Promise<Map<string, boolean>> {
+  const newest = await store.builds.highestBy('versionKey', among, 'buildNumber');
+  const newestReady = await store.builds.highestBy('versionKey', { ...among, ...READY_BUILD }, 'buildNumber');
+  return new Map([...newest].map(([version, number]) => [version, newestReady.get(version) === number]));
+}
+
+/** Tallies any number of one project's releases, without loading what is tied to them. */
 export async function readTallies(
-  { store }: TeamScope,
+  scope: TeamScope,
   projectId: string,
   releases: Listed[],
 ): Promise<(release: Listed) => ReleaseTally> {
+  const { store } = scope;
   const releaseId = { in: releases.map(({ id }) => id) };
   const tasks = await store.tasks.totalsBy('releaseId', { releaseId }, 'points');
   const done = await store.tasks.totalsBy('releaseId', { releaseId, status: 'done' }, 'points');
@@ -25,17 +34,22 @@ export async function readTallies(
     status: { in: openBugStatuses },
     severity: { in: seriousSeverities },
   });
-  const builds = await store.builds.pick(['versionKey', 'platform', 'buildNumber', 'signed', 'status'], {
-    where: { projectId, versionKey: { in: releases.map(({ versionKey }) => versionKey) }, deletedAt: null },
-    orderBy: [],
-  });
+  const builds = {
+    projectId,
+    versionKey: { in: releases.map(({ versionKey }) => versionKey) },
+    deletedAt: null,
+  };
+  const platforms = await Promise.all(
+    buildSchema.shape.platform.options.map((platform) => readiness(scope, { ...builds, platform })),
+  );
   return ({ id, versionKey }) => ({
     tasks: tasks.get(id)?.count ?? 0,
     tasksDone: done.get(id)?.count ?? 0,
     points: tasks.get(id)?.sum ?? 0,
     pointsDone: done.get(id)?.sum ?? 0,
     changesUndecided: undecided.get(id)?.count ?? 0,
-    ...tallyBuilds(builds.filter((build) => build.versionKey === versionKey)),
+    platforms: platforms.filter((isReady) => isReady.has(versionKey)).length,
+    platformsReady: platforms.filter((isReady) => isReady.get(versionKey)).length,
     seriousBugs: bugs.get(id)?.count ?? 0,
   });
 }
