@@ -8,6 +8,7 @@ import { Server } from 'socket.io';
 import { apiRouter } from './routers/api';
 import { openApiRouter } from './routers/openApi';
 import { signInRelayRouter } from './routers/signInRelay';
+import { serveSockets } from './routers/sockets';
 import { uploadsRouter } from './routers/uploads';
 import { serveWebBuild } from './routers/web';
 import { answerFailure } from './services/failures';
@@ -17,8 +18,8 @@ import { repeatWhileServing } from './services/schedule';
 import { secrets } from './services/secrets';
 import { securityHeaders } from './services/securityHeaders';
 import { drainOnClose } from './services/shutdown';
-import { createSignInPorts } from './services/signIn';
-import { dropStaleSockets, serveSockets, socketEvents, type SocketRelay } from './services/sockets';
+import { createSignInPorts } from './services/signIn/ports';
+import { dropStaleSockets, socketEvents, type SocketRelay } from './services/sockets';
 import { cameInTheClear, readCertificate } from './services/tls';
 import type { Settings } from './settings';
 

@@ -1,11 +1,11 @@
-import { resetPassword } from '@cockpit/core/features/accounts/upkeep';
+import { resetPassword } from '@cockpit/core/features/accounts/resetPassword';
 import type { Ports } from '@cockpit/core/ports/index';
 import { openExistingDatabase } from '../db/database';
 import { migrate } from '../db/migrate';
 import { createSqlEngine } from '../db/sqlEngine';
 import { systemClock } from '../services/clock';
 import { secrets } from '../services/secrets';
-import { createSignInPorts } from '../services/signIn';
+import { createSignInPorts } from '../services/signIn/ports';
 import type { Settings } from '../settings';
 
 const PASSWORD_LENGTH = 16;

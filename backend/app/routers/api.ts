@@ -1,29 +1,14 @@
 import { splitRouteKey } from '@cockpit/core/api/address';
-import { dispatch, type ApiRequest } from '@cockpit/core/api/dispatch';
+import { dispatch } from '@cockpit/core/api/dispatch';
 import { invalid } from '@cockpit/core/api/errors';
 import { apiHeaders } from '@cockpit/core/api/headers';
 import { routeTable } from '@cockpit/core/api/routes';
 import { globalStore } from '@cockpit/core/store/stores';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
-import { readCredentials, tokenCookie } from '../services/credentials';
+import { tokenCookie } from '../services/credentials';
 import { sendJson } from '../services/json';
-import type { Settings } from '../settings';
+import { requestEnvelope } from './envelope';
 import type { RouterOptions } from './options';
-
-/** Who sent a request, and how it should be dated and deduplicated. */
-export function requestEnvelope(
-  settings: Settings,
-  request: FastifyRequest,
-): Omit<ApiRequest, 'route' | 'input'> {
-  const { headers } = request;
-  return {
-    ...readCredentials(settings, headers, headers[apiHeaders.cookieUser]),
-    clientAddress: request.ip,
-    idempotencyKey: headers[apiHeaders.idempotencyKey] as string | undefined,
-    editAgeMs: Number(headers[apiHeaders.editAge] ?? 0),
-    admit: (caller) => request.server.countRequest(caller, request.ip),
-  };
-}
 
 function inputOf({ query, body = {}, params }: FastifyRequest): object {
   if (typeof body !== 'object' || body === null || Array.isArray(body)) {

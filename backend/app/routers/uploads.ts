@@ -10,9 +10,9 @@ import { nothing } from '@cockpit/core/schemas/fields';
 import { fastifyMultipart } from '@fastify/multipart';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { cookieToken } from '../services/credentials';
-import { toPicture } from '../services/images';
-import { createSmallPictures } from '../services/smallPictures';
-import { requestEnvelope } from './api';
+import { toPicture } from '../services/images/pictures';
+import { createSmallPictures } from '../services/images/smallPictures';
+import { requestEnvelope } from './envelope';
 import type { RouterOptions } from './options';
 
 const UPLOAD = 'POST /uploads';

@@ -1,11 +1,10 @@
 import { notFound } from '@cockpit/core/api/errors';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
+import { isPageAddress } from '../services/webPage';
 
 // These carry a hash of their content in their names.
 const HASHED_FILES = /[\\/]assets[\\/][^\\/]+$/;
-
-export const isPageAddress = (url: string): boolean => !/^\/(api|assets)\//.test(url);
 
 /** Serves the web build, with its page for any address that the app routes itself. */
 export async function serveWebBuild(app: FastifyInstance, folder: string | undefined): Promise<void> {

@@ -1,19 +1,10 @@
-import { hash } from 'node:crypto';
-import { readFileSync } from 'node:fs';
-import { join } from 'node:path';
 import helmet from 'helmet';
-import { isPageAddress } from '../routers/web';
 import type { Settings } from '../settings';
+import { inlineScriptHashes, isPageAddress } from './webPage';
 
 const SELF = "'self'";
 
 type SetHeaders = ReturnType<typeof helmet>;
-
-function inlineScriptHashes(webFolder: string): string[] {
-  const page = readFileSync(join(webFolder, 'index.html'), 'utf8');
-  const scripts = [...page.matchAll(/<script[^>]*>([^]*?)<\/script>/g)].map(([, text]) => text ?? '');
-  return scripts.filter(Boolean).map((text) => `'sha256-${hash('sha256', text, 'base64')}'`);
-}
 
 /** The page may load from and talk to its own server, and to Sentry only when that is set up. */
 function headersAllowing(settings: Settings, scriptHashes: string[]): SetHeaders {

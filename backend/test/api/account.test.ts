@@ -1,4 +1,4 @@
-import { resetPassword } from '@cockpit/core/features/accounts/upkeep';
+import { resetPassword } from '@cockpit/core/features/accounts/resetPassword';
 import { DAY_MS, MINUTE_MS } from '@cockpit/core/rules/dates';
 import { everyTeamStore, globalStore } from '@cockpit/core/store/stores';
 import { describe, expect, it } from 'vitest';

@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '@cockpit/core/rules/dates';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
-import { createCodeSender } from '../../app/services/codeSender';
+import { createCodeSender } from '../../app/services/signIn/codeSender';
 import { readSettings } from '../../app/settings';
 import { startServer } from '../support/api';
 import { otherCode } from '../support/mailbox';

@@ -4,7 +4,7 @@ import { DAY_MS } from '@cockpit/core/rules/dates';
 import { limits } from '@cockpit/core/rules/limits';
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
-import { createSmallPictures } from '../../app/services/smallPictures';
+import { createSmallPictures } from '../../app/services/images/smallPictures';
 import { startSprintingTeam } from '../support/api';
 import { addDesign, download, twoColours, upload } from '../support/pictures';
 import { PASSWORD } from '../support/server';

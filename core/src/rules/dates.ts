@@ -59,10 +59,13 @@ function createDayReader(timeZone: string): (instant: Instant) => Day {
   };
 }
 
+// A zone's name may come in any mix of cases, and each reader holds tens of kilobytes.
+const ZONES_KEPT = 500;
 const dayReaders = new Map<string, (instant: Instant) => Day>();
 
 /** Throws a RangeError for a zone that the engine doesn't know. */
 export function dayInZone(instant: Instant, timeZone: string): Day {
+  if (dayReaders.size > ZONES_KEPT) dayReaders.clear();
   const readDay = dayReaders.get(timeZone) ?? createDayReader(timeZone);
   dayReaders.set(timeZone, readDay);
   return readDay(instant);

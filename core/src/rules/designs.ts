@@ -1,8 +1,6 @@
 import { tooLarge, type ApiError } from '../api/errors';
 import { limits } from './limits';
 
-export const designLimits = { imagePixels: 50_000_000, pins: 200 } as const;
-
 export const IMAGE_PATH = '/api/uploads/';
 
 export function imageTooLarge(): ApiError {

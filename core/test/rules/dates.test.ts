@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { expect, it } from 'vitest';
+import { expect, it, vi } from 'vitest';
 import { addDays, dayInZone, daysBetween, eachDay, isTimeZone, weekdayOf } from '../../src/rules/dates';
 import { seeded } from '../support/sprintFacts';
 
@@ -21,6 +21,20 @@ it('knows a date’s weekday and neighbours in any zone', () => {
 
 it('tells a zone from other text', () => {
   expect(['Asia/Tokyo', 'Mars/Olympus'].map(isTimeZone)).toEqual([true, false]);
+});
+
+it('keeps only so many zones, since each has thousands of spellings', () => {
+  const readDay = (zone: string) => dayInZone('2027-03-04T02:00:00Z', zone);
+  const spelling = (number: number) =>
+    [...'america/argentina/salta'].map((letter, at) => ((number >> at) & 1 ? letter.toUpperCase() : letter));
+  readDay('Asia/Seoul');
+  for (let number = 0; number < 4_096; number += 1) readDay(spelling(number).join(''));
+  const RealFormat = Intl.DateTimeFormat;
+  const formats = vi.spyOn(Intl, 'DateTimeFormat').mockImplementation(function (...given) {
+    return new RealFormat(...given);
+  });
+  expect([readDay('Asia/Seoul'), formats.mock.calls.length]).toEqual(['2027-03-04', 1]);
+  formats.mockRestore();
 });
 
 it('adds and subtracts days exactly, across every clock change', () => {

@@ -5,6 +5,7 @@ import { sinceDay } from '../../rules/questions';
 import type { AnswerItem } from '../../schemas/assistant';
 import type { HistoryEntry, HistoryKind } from '../../schemas/history';
 import { NEWEST_FIRST } from '../../store/paging';
+import { memberNames } from '../teams/membership';
 import { counted, MOST_ITEMS, spokenDay, type Findings } from './words';
 
 // Decisions on scope are left to the rollup, which has them too.
@@ -26,10 +27,11 @@ const tellings: Partial<Record<HistoryKind, (entry: HistoryEntry) => string>> = 
 };
 
 export async function whatChanged(
-  { store, team, now }: MemberContext,
+  context: MemberContext,
   projectIds: string[],
   question: string,
 ): Promise<Findings> {
+  const { store, team, now } = context;
   const today = dayInZone(now, team.timeZone);
   const since = sinceDay(question, today);
   if (!since || since > today) {
@@ -55,9 +57,7 @@ export async function whatChanged(
     where: { projectId, createdAt: { gte: addDays(since, -1) } },
     ...newest,
   });
-  const names = new Map(
-    (await store.members.pick(['id', 'displayName'])).map(({ id, displayName }) => [id, displayName]),
-  );
+  const names = await memberNames(context);
 
   const found: (AnswerItem & { seq: number })[] = [
     ...history.map((entry) => ({

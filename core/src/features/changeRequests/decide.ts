@@ -6,6 +6,7 @@ import { limits } from '../../rules/limits';
 import type { ChangeRequest, DecisionRequest } from '../../schemas/changeRequests';
 import type { Sprint } from '../../schemas/sprints';
 import { recordActivity } from '../activity/record';
+import { atServerTime } from '../history/dating';
 import { recordHistory } from '../history/record';
 import { addTasks } from '../tasks/addTasks';
 import { checkMember } from '../teams/membership';
@@ -55,8 +56,7 @@ export async function decideRequest(
   caller: MemberContext,
   { id, decision, revision, note, task }: DecisionRequest,
 ): Promise<ChangeRequest> {
-  // A decision counts when the server hears of it, however long it waited offline.
-  const context = { ...caller, editedAt: caller.now };
+  const context = atServerTime(caller);
   const { store, now } = context;
   const request = await requireRequest(context, id);
   await checkDecidable(context, request, revision);

@@ -2,7 +2,7 @@ import { conflict, forbidden } from '../../api/errors';
 import { route } from '../../api/route';
 import { projectRoom } from '../../ports/events';
 import { canDeleteWriting } from '../../rules/authorship';
-import { designLimits } from '../../rules/designs';
+import { limits } from '../../rules/limits';
 import { designCommentSchema, newPinRequest } from '../../schemas/designs';
 import { byId } from '../../schemas/fields';
 import { requireInProject } from '../projects/lookup';
@@ -18,8 +18,8 @@ export const pinRoutes = {
       const { store, team, user, events, stamp } = context;
       const { designItemId } = fields;
       const { projectId } = await requireInProject(context, store.designs, designItemId, 'designItemId');
-      if ((await store.pins.count({ designItemId })) >= designLimits.pins) {
-        throw conflict('too_many', `A design holds up to ${designLimits.pins} pins`);
+      if ((await store.pins.count({ designItemId })) >= limits.designPins) {
+        throw conflict('too_many', `A design holds up to ${limits.designPins} pins`);
       }
       const pin = await store.pins.insert({
         ...stamp(id),

@@ -1,7 +1,7 @@
 import type { MemberContext } from '../../api/context';
-import { latest } from '../../rules/dates';
 import { eventCancellation } from '../../rules/events';
 import type { SprintEvent } from '../../schemas/events';
+import { notBefore } from '../history/dating';
 import { recordHistory, type Happening } from '../history/record';
 
 export function recordEventChange(
@@ -9,8 +9,8 @@ export function recordEventChange(
   event: SprintEvent,
   change: Pick<Happening, 'kind' | 'before' | 'after'>,
 ): Promise<void> {
-  const { id: refId, projectId, sprintId, title, createdAt } = event;
-  return recordHistory({ ...context, editedAt: latest(context.editedAt, createdAt) }, context.team.timeZone, [
+  const { id: refId, projectId, sprintId, title } = event;
+  return recordHistory(notBefore(context, event), context.team.timeZone, [
     { refType: 'event', refId, projectId, sprintId, title, ...change },
   ]);
 }

@@ -3,13 +3,14 @@ import type { TeamScope } from '../../api/context';
 import { taskKey } from '../../rules/tasks';
 import type { CsvFile, ExportList } from '../../schemas/imports';
 import type { Sprint } from '../../schemas/sprints';
+import { memberNames } from '../teams/membership';
 
 const STATUS_LABELS = { todo: 'To do', doing: 'Doing', done: 'Done' };
 
-export async function exportCsv({ store }: TeamScope, sprint: Sprint, list: ExportList): Promise<CsvFile> {
+export async function exportCsv(scope: TeamScope, sprint: Sprint, list: ExportList): Promise<CsvFile> {
+  const { store } = scope;
   const project = await store.projects.require(sprint.projectId);
-  const members = await store.members.pick(['id', 'displayName']);
-  const names = new Map<string | null, string>(members.map(({ id, displayName }) => [id, displayName]));
+  const names = await memberNames(scope);
   const where = { sprintId: sprint.id };
 
   const taskRows = async (): Promise<unknown[][]> => [

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import type { MemberContext } from '../../api/context';
 import { conflict } from '../../api/errors';
 import { route } from '../../api/route';
-import { dayInZone, latest } from '../../rules/dates';
+import { dayInZone } from '../../rules/dates';
 import { plannedRelease, releaseEdit, releaseMoveProblem, releaseTransition } from '../../rules/releases';
 import { versionKey } from '../../rules/versions';
 import { byId, id } from '../../schemas/fields';
@@ -17,6 +17,7 @@ import {
   type Release,
 } from '../../schemas/releases';
 import { forgetMentionsOf } from '../activity/forget';
+import { atServerTime, notBefore } from '../history/dating';
 import { recordHistory } from '../history/record';
 import { requireInProject, requireProject } from '../projects/lookup';
 import { readTimeline } from './timeline';
@@ -116,8 +117,7 @@ export const releaseRoutes = {
         throw conflict('release_shipped', 'A shipped release keeps its target date', 'targetDate');
       }
       const changed = await context.store.releases.update(release, releaseEdit(release, changes));
-      const editedAt = latest(context.editedAt, release.createdAt);
-      await recordChange({ ...context, editedAt }, 'targetDate', release, changed);
+      await recordChange(notBefore(context, release), 'targetDate', release, changed);
       return changed;
     },
   }),
@@ -134,7 +134,7 @@ export const releaseRoutes = {
       if (problem) throw conflict('release_direction', problem, 'state');
       const moment = { at: now, day: dayInZone(now, team.timeZone) };
       const moved = await store.releases.update(release, releaseTransition(release, state, moment));
-      await recordChange({ ...context, editedAt: now }, 'state', release, moved);
+      await recordChange(atServerTime(context), 'state', release, moved);
       return moved;
     },
   }),

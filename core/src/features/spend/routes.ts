@@ -1,11 +1,12 @@
 import type { MemberContext } from '../../api/context';
 import { conflict } from '../../api/errors';
 import { route } from '../../api/route';
-import { dayInZone, latest } from '../../rules/dates';
+import { dayInZone } from '../../rules/dates';
 import { limits } from '../../rules/limits';
 import { byId, id } from '../../schemas/fields';
 import { newSpendRequest, spendChangesSchema, spendEntrySchema, type SpendEntry } from '../../schemas/spend';
 import type { Sprint } from '../../schemas/sprints';
+import { notBefore } from '../history/dating';
 import { recordHistory } from '../history/record';
 import { requireInProject } from '../projects/lookup';
 import { amountIn } from '../sprints/amounts';
@@ -16,7 +17,7 @@ function recordSpend(
   entry: SpendEntry,
   { before, after }: { before?: string; after?: string },
 ): Promise<void> {
-  return recordHistory({ ...context, editedAt: latest(context.editedAt, entry.createdAt) }, sprint.timeZone, [
+  return recordHistory(notBefore(context, entry), sprint.timeZone, [
     {
       kind: !before ? 'spend_added' : after ? 'spend_changed' : 'spend_deleted',
       refType: 'spend',

@@ -4,6 +4,7 @@ import { dayInZone } from '../../rules/dates';
 import type { Sprint } from '../../schemas/sprints';
 import type { SprintSnapshot } from '../../schemas/sprintView';
 import type { Task } from '../../schemas/tasks';
+import { atServerTime } from '../history/dating';
 import { recordHistory, type Happening } from '../history/record';
 import { checkLink } from '../projects/lookup';
 import { checkRoomFor } from '../tasks/addTasks';
@@ -12,11 +13,6 @@ import { readSprintView } from './view';
 
 function sprintHappening({ id, projectId, name }: Sprint, kind: Happening['kind']): Happening {
   return { kind, refType: 'sprint', refId: id, sprintId: id, projectId, title: name };
-}
-
-/** Starts and closes take the server's time, however long they waited to be sent. */
-function atServerTime(context: MemberContext): MemberContext {
-  return { ...context, editedAt: context.now };
 }
 
 export async function startSprint(context: MemberContext, sprint: Sprint): Promise<Sprint> {

@@ -1,9 +1,9 @@
 import * as z from 'zod';
 import { route } from '../../api/route';
-import { latest } from '../../rules/dates';
 import { byId, id } from '../../schemas/fields';
 import { teamWorkSchema } from '../../schemas/planning';
 import { newTaskRequest, taskChangesSchema, taskSchema, type Task } from '../../schemas/tasks';
+import { notBefore } from '../history/dating';
 import { recordHistory } from '../history/record';
 import { checkLink, openProjectIds, requireInProject, requireProject } from '../projects/lookup';
 import { checkMember } from '../teams/membership';
@@ -55,8 +55,7 @@ export const taskRoutes = {
       const task = await requireInProject(context, context.store.tasks, input.id);
       const { timeZone } = await context.store.sprints.require(task.sprintId);
       await removeTasks(context, [task.id]);
-      const editedAt = latest(context.editedAt, task.createdAt);
-      await recordHistory({ ...context, editedAt }, timeZone, [taskHappening(task, 'task_deleted')]);
+      await recordHistory(notBefore(context, task), timeZone, [taskHappening(task, 'task_deleted')]);
     },
   }),
 

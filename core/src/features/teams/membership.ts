@@ -75,3 +75,9 @@ export async function checkMember(
 export async function hasLeft({ store }: TeamScope, userId: string | null): Promise<boolean> {
   return userId !== null && Boolean((await store.members.get(userId))?.leftAt);
 }
+
+/** By id, former members too. */
+export async function memberNames({ store }: TeamScope): Promise<Map<string | null, string>> {
+  const members = await store.members.pick(['id', 'displayName']);
+  return new Map(members.map(({ id, displayName }) => [id, displayName]));
+}

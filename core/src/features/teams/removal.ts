@@ -4,6 +4,7 @@ import { userRoom } from '../../ports/events';
 import { openBugStatuses } from '../../rules/bugs';
 import { isLastLead } from '../../rules/members';
 import type { Member } from '../../schemas/teams';
+import { atServerTime } from '../history/dating';
 import { changeTask } from '../tasks/changeTask';
 import { replaceInviteCode } from './membership';
 
@@ -34,7 +35,7 @@ async function releaseWork(context: MemberContext, userId: string): Promise<void
 export async function removeMember(context: MemberContext, member: Member): Promise<void> {
   const { store, global, events, now } = context;
   if ((await store.members.count({ leftAt: null })) > 1) await checkKeepsLead(context, member);
-  await releaseWork({ ...context, editedAt: now }, member.userId);
+  await releaseWork(atServerTime(context), member.userId);
   await store.members.update(member, { leftAt: now });
   await global.users.updateWhere({ id: member.userId }, { currentTeamId: null });
   await replaceInviteCode(context);

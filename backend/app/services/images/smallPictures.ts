@@ -1,6 +1,6 @@
 import type { Picture } from '@cockpit/core/schemas/designs';
 import { takingTurns } from '@cockpit/core/takingTurns';
-import { shrink } from './images';
+import { shrink } from './pictures';
 
 const BYTES_KEPT = 8_000_000;
 const OVERHEAD = 500;

@@ -1,17 +1,17 @@
 import { ApiError, invalid, tooLarge } from '@cockpit/core/api/errors';
-import { designLimits } from '@cockpit/core/rules/designs';
+import { limits } from '@cockpit/core/rules/limits';
 import type { Picture } from '@cockpit/core/schemas/designs';
 import { takingTurns } from '@cockpit/core/takingTurns';
 import type Sharp from 'sharp';
 import { heicToJpeg } from './heic';
-import { imageFormatOf, type ImageFormat } from './imageFormats';
+import { imageFormatOf, type ImageFormat } from './formats';
 
 const JPEG_QUALITY = 90;
 // Fills a tile of the Design Room's grid on a dense screen.
 const SMALL = { shorterSide: 480, longerSide: 4096 };
 
 function tooManyPixels(): ApiError {
-  const megapixels = designLimits.imagePixels / 1_000_000;
+  const megapixels = limits.imagePixels / 1_000_000;
   return tooLarge(`This image is over ${megapixels} megapixels. Choose a smaller size`, 'file');
 }
 
@@ -25,14 +25,14 @@ async function redraw(bytes: Buffer, format: ImageFormat): Promise<Picture> {
   const sharp = await loadSharp();
   try {
     if (format === 'heic') {
-      const jpeg = await heicToJpeg(bytes, designLimits.imagePixels, JPEG_QUALITY);
+      const jpeg = await heicToJpeg(bytes, limits.imagePixels, JPEG_QUALITY);
       if (!jpeg) throw tooManyPixels();
       const { width, height } = await sharp(jpeg).metadata();
       return { bytes: jpeg, contentType: 'image/jpeg', width, height };
     }
     const image = sharp(bytes, { autoOrient: true, failOn: 'error', limitInputPixels: false });
     const header = await image.metadata();
-    if (header.width * header.height > designLimits.imagePixels) throw tooManyPixels();
+    if (header.width * header.height > limits.imagePixels) throw tooManyPixels();
     const encoded = format === 'png' ? image.png() : image.jpeg({ quality: JPEG_QUALITY });
     const { data, info } = await encoded.toBuffer({ resolveWithObject: true });
     return { bytes: data, contentType: `image/${format}`, width: info.width, height: info.height };

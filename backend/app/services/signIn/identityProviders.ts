@@ -1,7 +1,7 @@
 import type { Clock } from '@cockpit/core/ports/index';
 import type { SignInPorts } from '@cockpit/core/ports/signIn';
 import { providerLabels } from '@cockpit/core/rules/signIn';
-import type { Settings } from '../settings';
+import type { Settings } from '../../settings';
 import { createOpenIdProvider, type OpenIdClient } from './openId';
 
 const APPLE_SECRET_SECONDS = 300;

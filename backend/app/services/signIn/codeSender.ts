@@ -1,7 +1,7 @@
 import type { CodeSender } from '@cockpit/core/ports/signIn';
 import { isLoopback } from '@cockpit/core/rules/serverAddress';
 import { SECRET_MINUTES } from '@cockpit/core/rules/signIn';
-import type { Settings } from '../settings';
+import type { Settings } from '../../settings';
 import { unreachable } from './unreachable';
 
 // Under the app's own time-out, so that the person hears why no code comes.

@@ -1,7 +1,7 @@
 import type { Clock } from '@cockpit/core/ports/index';
 import type { SignInPorts } from '@cockpit/core/ports/signIn';
 import { hash, verify } from '@node-rs/argon2';
-import type { Settings } from '../settings';
+import type { Settings } from '../../settings';
 import { createCodeSender } from './codeSender';
 import { createProviders } from './identityProviders';
 
