@@ -1,8 +1,10 @@
 import type { Page } from '@playwright/test';
+import type { Person, TestServer } from '../backend/test/support/server';
 import { formSprintingTeam } from '../backend/test/support/teams';
 import { checkScreen } from './support/checkScreen';
 import { button } from './support/controls';
 import { expect, test, withSampleTeam } from './support/fixtures';
+import { focusItem } from './support/focus';
 
 const chart = (page: Page) => page.getByRole('slider', { name: /^Burndown chart/ });
 const storedReads = (page: Page) => page.evaluate(() => Object.values(localStorage).join());
@@ -97,4 +99,37 @@ test('a launch that can’t fetch the app says so, and works on a second try', a
   await page.unroute('**/assets/router-*');
   await button(page, 'Try again').click();
   await expect(chart(page)).toBeVisible();
+});
+
+/** Opens Today with one focus item. `arrive` lets the dragging libraries in, and waits until they have run. */
+async function beforeDragging(server: TestServer, open: (person: Person) => Promise<Page>) {
+  const { member } = await formSprintingTeam(server);
+  await member.call('POST /focus', { date: '2027-03-04', refType: 'free', text: 'Call Ana' });
+  const page = await open(member);
+  let letIn = () => {};
+  const held = new Promise<void>((resolve) => (letIn = resolve));
+  await page.route('**/DraggableRows*', (route) => held.then(() => route.continue()));
+  await page.goto('/');
+  const arrive = () => (letIn(), page.waitForFunction(() => '_WORKLET' in window));
+  return { page, item: focusItem(page, 'Call Ana'), arrive };
+}
+
+test('a tick that is under way when dragging arrives still counts', async ({ server, open }) => {
+  const { page, item, arrive } = await beforeDragging(server, open);
+  await item.hover();
+  await page.mouse.down();
+  await arrive();
+  await page.mouse.up();
+  await expect(item).toBeChecked();
+  await expect(page.getByTestId('drag-handle')).toHaveCount(1);
+});
+
+test('the keyboard keeps its place in the focus list when dragging arrives', async ({ server, open }) => {
+  const { page, item, arrive } = await beforeDragging(server, open);
+  await item.focus();
+  await arrive();
+  await page.keyboard.press('Space');
+  await expect(item).toBeChecked();
+  await item.blur();
+  await expect(page.getByTestId('drag-handle')).toHaveCount(1);
 });

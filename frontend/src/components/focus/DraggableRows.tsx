@@ -139,8 +139,12 @@ const DraggableRow = memo(function DraggableRow({
   );
 });
 
-/** Only the handles take the gesture, so the screen still scrolls from the rest of a row. Import this lazily. */
-export function DraggableRows({ items, renderRow, onMove }: RowsProps): ReactElement {
+/** Only the handles take the gesture, so the screen still scrolls from the rest of a row. */
+export function DraggableRows<Item extends { id: string }>({
+  items,
+  renderRow,
+  onMove,
+}: RowsProps<Item>): ReactElement {
   const drag = useSharedValue<Drag | null>(null);
   const [heights, setHeights] = useState<Record<string, number>>({});
   const order = items.map(({ id }) => id).join();
