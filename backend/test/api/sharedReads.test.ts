@@ -150,6 +150,27 @@ describe('shared reads', { timeout: 600_000 }, () => {
     for (const each of teams) await compare(each);
   });
 
+  it('show each write once it is answered, among other writes, refusals and reads', async () => {
+    const { server, lead, sprint } = await startSprintingTeam();
+    const instances = [server.ports, anotherInstance(server.ports)];
+    async function work(title: string, writer: Ports) {
+      const task = { sprintId: sprint.id, title, points: 0 };
+      const { id } = await lead.call('POST /tasks', task);
+      for (let points = 1; points <= 15; points += 1) {
+        await Promise.all([
+          ask(writer, lead, 'PATCH /tasks/:id', { id, points }),
+          ask(writer, lead, 'POST /tasks', { ...task, id }),
+          ask(writer, lead, 'GET /today'),
+        ]);
+        for (const reader of instances) {
+          const { tasks } = (await ask(reader, lead, 'GET /today')).body.sprints[0];
+          expect(tasks).toContainEqual(expect.objectContaining({ id, points }));
+        }
+      }
+    }
+    await Promise.all([...'ABCD'].map((title) => work(title, instances[Number(title === 'D')]!)));
+  });
+
   it('follow a project, a spend entry and a focus item that are deleted and brought back', async () => {
     const { lead, project, sprint } = await startSprintingTeam();
     const date = '2027-03-04';
