@@ -31,9 +31,9 @@ export function changeDesign(
   return saveEdit('PATCH /designs/:id', { id: design.id, ...changes }, details);
 }
 
-export function deleteDesign({ id, title }: DesignItem): void {
-  const details = { label: t('designs.edits.delete', { title }), changes: [removed('designs', { id })] };
-  queueEdit('DELETE /designs/:id', { id }, details);
+export function deleteDesign({ pins, ...design }: DesignView): void {
+  const changes = [removed('designs', design), ...pins.map((pin) => removed('pins', pin))];
+  queueEdit('DELETE /designs/:id', { id: design.id }, { label: t('designs.edits.delete', design), changes });
 }
 
 export function addPin(

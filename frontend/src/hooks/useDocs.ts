@@ -62,7 +62,7 @@ export async function changeDoc(
   return { didConflict: outcome.status === 'saved' && outcome.answer.conflictedCopyId !== null };
 }
 
-export function deleteDoc({ id, title }: Doc): void {
-  const details = { label: t('docs.edits.delete', { title }), changes: [removed('docs', { id })] };
-  queueEdit('DELETE /docs/:id', { id }, details);
+export function deleteDoc({ body, conflictedCopies, ...doc }: DocView): void {
+  const details = { label: t('docs.edits.delete', { title: doc.title }), changes: [removed('docs', doc)] };
+  queueEdit('DELETE /docs/:id', { id: doc.id }, details);
 }

@@ -104,13 +104,14 @@ export function shipRelease(release: ReleaseView): Promise<Outcome> {
   );
 }
 
-export function deleteRelease({ id, version }: ReleaseView): void {
+export function deleteRelease(release: ReleaseView): void {
+  const { id, version } = release;
   queueEdit(
     'DELETE /releases/:id',
     { id },
     {
       label: t('releases.edits.delete', { version }),
-      changes: [removed('releases', { id })],
+      changes: [removed('releases', entryOf(release))],
     },
   );
 }

@@ -74,7 +74,7 @@ export function RequestEditorSheet({
       }
       onClose={onClose}
     >
-      <TextField form={form} name="title" label={t('changeRequests.form.title')} />
+      <TextField form={form} name="title" label={t('changeRequests.form.title')} autoFocus={!request} />
       <TextField form={form} name="description" label={t('changeRequests.form.description')} multiline />
       <NumberField
         form={form}

@@ -1,35 +1,26 @@
 import { workflowSections, type WorkflowSection as SectionName } from '@cockpit/core/rules/projects';
 import type { SectionCounts } from '@cockpit/core/schemas/projects';
-import type { TableName } from '@cockpit/core/schemas/tables';
 import { router } from 'expo-router';
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Divider, ListRow, Section, type IconName } from '@/components/ui';
-import { useRead } from '@/hooks/useRead';
-import { useUnsent } from '@/hooks/useUnsentEdits';
+import { useWorkflow } from '@/hooks/useWorkflow';
 import { links, type Room } from '@/lib/links';
 import type { Tone } from '@/theme';
 
-const rooms: Record<SectionName, { room: Room; icon: IconName; tone: Tone; tables: TableName[] }> = {
-  designs: { room: 'designs', icon: 'color-palette', tone: 'pink', tables: ['designs', 'pins'] },
-  builds: { room: 'builds', icon: 'hammer', tone: 'info', tables: ['builds'] },
-  docs: { room: 'docs', icon: 'document-text', tone: 'violet', tables: ['docs'] },
-  qa: { room: 'qa', icon: 'bug', tone: 'danger', tables: ['bugs', 'testCases'] },
-  changeRequests: { room: 'changes', icon: 'git-pull-request', tone: 'warning', tables: ['changeRequests'] },
-  releases: { room: 'releases', icon: 'rocket', tone: 'success', tables: ['releases'] },
+const rooms: Record<SectionName, { room: Room; icon: IconName; tone: Tone }> = {
+  designs: { room: 'designs', icon: 'color-palette', tone: 'pink' },
+  builds: { room: 'builds', icon: 'hammer', tone: 'info' },
+  docs: { room: 'docs', icon: 'document-text', tone: 'violet' },
+  qa: { room: 'qa', icon: 'bug', tone: 'danger' },
+  changeRequests: { room: 'changes', icon: 'git-pull-request', tone: 'warning' },
+  releases: { room: 'releases', icon: 'rocket', tone: 'success' },
 };
 
 /** The rooms open without their counts too, which a device that is offline may not have. */
 export function WorkflowSection({ projectId }: { projectId: string }): ReactElement {
   const { t } = useTranslation();
-  const workflow = useRead('GET /projects/:id/workflow', { id: projectId }).data;
-
-  // The counts are the server's, so a room says when this device has edits that they lack.
-  const unsentTables = useUnsent((edits) =>
-    edits.flatMap(({ changes }) =>
-      changes.flatMap(({ table, row }) => ('projectId' in row && row.projectId === projectId ? [table] : [])),
-    ),
-  );
+  const { counts: workflow, unsentSections } = useWorkflow(projectId);
 
   function describe(name: SectionName, counts?: SectionCounts): string {
     if (!counts?.total) return t(`projects.workflow.${name}.purpose`);
@@ -42,7 +33,7 @@ export function WorkflowSection({ projectId }: { projectId: string }): ReactElem
     <Section title={t('projects.workflow.title')} icon="git-network">
       <Card>
         {workflowSections.map((name, index) => {
-          const { room, tables, ...look } = rooms[name];
+          const { room, ...look } = rooms[name];
           const waiting = workflow?.[name].waiting ?? 0;
           return (
             <Fragment key={name}>
@@ -55,7 +46,7 @@ export function WorkflowSection({ projectId }: { projectId: string }): ReactElem
                 badges={[
                   waiting > 0 && { text: t('projects.workflow.waiting', { count: waiting }), tone: 'pink' },
                 ]}
-                isUnsent={tables.some((table) => unsentTables.includes(table))}
+                isUnsent={unsentSections.includes(name)}
                 onPress={() => router.push(links.room(projectId, room))}
               />
             </Fragment>
