@@ -4,6 +4,7 @@ import type { Member } from '@cockpit/core/schemas/teams';
 import { useMemo } from 'react';
 import type { Api } from '@/lib/api';
 import { t } from '@/lib/i18n';
+import { shortName } from '@/lib/shortName';
 import { useRead } from './useRead';
 import { useWorkspace } from './useWorkspace';
 
@@ -12,6 +13,8 @@ export interface Members {
   current: Member[];
   /** Of anyone who is or was in the team. */
   nameOf(userId: string | null): string;
+  /** For the small print of a row, where a long name would crowd out the rest. */
+  shortNameOf(userId: string | null): string;
 }
 
 const EVERYONE = { former: true, limit: limits.pageSize.max };
@@ -29,10 +32,12 @@ export function useMembers(): Members {
     ?.items;
   return useMemo(() => {
     const names = new Map(everyone?.map(({ userId, displayName }) => [userId, displayName]));
+    const nameOf: Members['nameOf'] = (userId) =>
+      userId ? (names.get(userId) ?? (everyone ? t('common.formerMember') : '')) : t('common.unassigned');
     return {
       current: everyone?.filter(({ leftAt }) => !leftAt) ?? [],
-      nameOf: (userId) =>
-        userId ? (names.get(userId) ?? (everyone ? t('common.formerMember') : '')) : t('common.unassigned'),
+      nameOf,
+      shortNameOf: (userId) => shortName(nameOf(userId)),
     };
   }, [everyone]);
 }

@@ -22,7 +22,7 @@ const looks: Record<ActivityType, { icon: IconName; tone: Tone }> = {
 function UpdateRow({ entry }: { entry: ActivityEntry }): ReactElement {
   const { t } = useTranslation();
   const project = useProject(entry.projectId);
-  const { nameOf } = useMembers();
+  const { shortNameOf } = useMembers();
   const now = useClock((clock) => clock.now);
   return (
     <ListRow
@@ -30,7 +30,7 @@ function UpdateRow({ entry }: { entry: ActivityEntry }): ReactElement {
       title={entry.summary}
       subtitle={t('activity.byline', {
         project: project?.key,
-        name: nameOf(entry.actorId),
+        name: shortNameOf(entry.actorId),
         ago: formatAgo(entry.createdAt, now),
       })}
       onPress={() => openItem(activityItemTypes[entry.type], entry.refId)}

@@ -16,10 +16,10 @@ import { buildBadges, platformIcons, platformOptions, statusTones } from './badg
 
 function BuildRow({ build }: { build: Build }): ReactElement {
   const { t } = useTranslation();
-  const { nameOf } = useMembers();
+  const { shortNameOf } = useMembers();
   const now = useClock((clock) => clock.now);
   const reviewer = build.reviewerId
-    ? t('builds.reviewedBy', { name: nameOf(build.reviewerId) })
+    ? t('builds.reviewedBy', { name: shortNameOf(build.reviewerId) })
     : t('builds.noReviewer');
   return (
     <ListRow

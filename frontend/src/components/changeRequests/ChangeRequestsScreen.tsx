@@ -17,7 +17,7 @@ const states = Object.keys(stateLooks) as ChangeRequestState[];
 
 function RequestRow({ request }: { request: ChangeRequest }): ReactElement {
   const { t } = useTranslation();
-  const { nameOf } = useMembers();
+  const { shortNameOf } = useMembers();
   const now = useClock((clock) => clock.now);
   const isUnsent = useIsUnsent(request.id);
   const pendingDecision = usePendingDecision(request.id);
@@ -26,7 +26,7 @@ function RequestRow({ request }: { request: ChangeRequest }): ReactElement {
     <ListRow
       {...stateLooks[request.state]}
       title={request.title}
-      subtitle={t('changeRequests.byline', { name: nameOf(request.proposerId), ago })}
+      subtitle={t('changeRequests.byline', { name: shortNameOf(request.proposerId), ago })}
       badges={[pointsBadge(request.pointsDelta)]}
       isUnsent={isUnsent || pendingDecision !== undefined}
       onPress={() => openItem('change_request', request.id)}

@@ -21,7 +21,7 @@ function DocRow({ doc }: { doc: DocSummary }): ReactElement {
     <ListRow
       icon={kindIcons[doc.kind]}
       title={doc.title}
-      subtitle={t('docs.updated', { name: useMembers().nameOf(doc.updatedBy), when })}
+      subtitle={t('docs.updated', { name: useMembers().shortNameOf(doc.updatedBy), when })}
       badges={docBadges(doc)}
       isUnsent={useIsUnsent(doc.id)}
       onPress={() => openItem('doc', doc.id)}

@@ -11,10 +11,13 @@ import { describeEntry } from './describeEntry';
 /** With `ofOneItem` it sits on that item's own page, so it neither names nor opens it. */
 export function EntryRow({ entry, ofOneItem }: { entry: HistoryEntry; ofOneItem?: boolean }): ReactElement {
   const { t } = useTranslation();
-  const { nameOf } = useMembers();
+  const { shortNameOf } = useMembers();
   const now = useClock((clock) => clock.now);
-  const { title, what, ...look } = describeEntry(entry, nameOf);
-  const byline = t('history.byline', { name: nameOf(entry.actorId), when: formatAgo(entry.createdAt, now) });
+  const { title, what, ...look } = describeEntry(entry, shortNameOf);
+  const byline = t('history.byline', {
+    name: shortNameOf(entry.actorId),
+    when: formatAgo(entry.createdAt, now),
+  });
   if (ofOneItem) return <ListRow bare {...look} title={what} subtitle={byline} />;
   return (
     <ListRow

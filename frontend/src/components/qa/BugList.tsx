@@ -14,7 +14,7 @@ function BugRow({ bug }: { bug: Bug }): ReactElement {
       icon="bug"
       tone={severityTones[bug.severity]}
       title={bug.title}
-      subtitle={useMembers().nameOf(bug.assigneeId)}
+      subtitle={useMembers().shortNameOf(bug.assigneeId)}
       badges={bugBadges(bug)}
       isUnsent={useIsUnsent(bug.id)}
       onPress={() => openItem('bug', bug.id)}

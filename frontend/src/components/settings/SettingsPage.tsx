@@ -8,6 +8,7 @@ import { TeamSheet } from '@/components/team/TeamSheet';
 import { timeZoneLabel } from '@/components/team/timeZones';
 import { weekdayName } from '@/components/team/weekdays';
 import { Avatar, Column, ListRow, Screen, SideBySide } from '@/components/ui';
+import { useFittedName } from '@/hooks/useFittedName';
 import { useMe } from '@/hooks/useMe';
 import { useIsUnsent } from '@/hooks/useUnsentEdits';
 import { useWorkspace } from '@/hooks/useWorkspace';
@@ -21,6 +22,7 @@ export function SettingsPage(): ReactElement {
   const { t } = useTranslation();
   const { user, team, isLead } = useMe();
   const { demo } = useWorkspace();
+  const name = useFittedName(user.displayName);
   const [sheet, setSheet] = useState<'profile' | 'team' | null>(null);
   const close = (): void => setSheet(null);
 
@@ -31,7 +33,7 @@ export function SettingsPage(): ReactElement {
           <Column>
             <ListRow
               leading={<Avatar name={user.displayName} size={40} />}
-              title={user.displayName}
+              title={name}
               subtitle={wrappable(user.email)}
               onPress={() => setSheet('profile')}
             />

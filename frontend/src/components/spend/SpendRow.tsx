@@ -21,7 +21,7 @@ export function SpendRow({ entry, currency, onEdit }: SpendRowProps): ReactEleme
   const { isLead } = useMe();
   const byline = t('spend.entryLine', {
     date: formatDay(entry.date, 'medium'),
-    name: useMembers().nameOf(entry.createdBy),
+    name: useMembers().shortNameOf(entry.createdBy),
   });
   return (
     <ListRow

@@ -2,6 +2,7 @@ import type { PersonLoad } from '@cockpit/core/schemas/planning';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar, Column, Meter, Row, Text } from '@/components/ui';
+import { useFittedName } from '@/hooks/useFittedName';
 import { useMembers } from '@/hooks/useMembers';
 
 interface PersonLoadRowProps {
@@ -14,6 +15,7 @@ export function PersonLoadRow({ load, shareOf }: PersonLoadRowProps): ReactEleme
   const { t } = useTranslation();
   const { assigneeId, taskCount, points, donePoints } = load;
   const name = useMembers().nameOf(assigneeId);
+  const title = useFittedName(name);
   const isShare = shareOf !== undefined;
   const figure = isShare
     ? t('common.points', { count: points })
@@ -23,7 +25,7 @@ export function PersonLoadRow({ load, shareOf }: PersonLoadRowProps): ReactEleme
       <Avatar name={assigneeId ? name : null} size={40} />
       <Column gap="xs" fill>
         <Text variant="row" numberOfLines={2}>
-          {name}
+          {title}
         </Text>
         <Text variant="meta">
           {taskCount > 0 ? `${t('tasks.count', { count: taskCount })} · ${figure}` : t('tasks.team.noTasks')}

@@ -39,11 +39,11 @@ export const TaskRow = memo(function TaskRow({
   const { t } = useTranslation();
   const { id, title, status, assigneeId, blockedReason } = task;
   const project = useProject(task.projectId);
-  const assignee = useMembers().nameOf(assigneeId);
+  const { nameOf, shortNameOf } = useMembers();
   const facts = [
     project && taskKey(project.key, task),
     t('common.points', { count: task.points }),
-    !bare && assignee,
+    !bare && shortNameOf(assigneeId),
   ];
   const advance = movesInZone !== undefined && (
     <IconButton
@@ -59,7 +59,7 @@ export const TaskRow = memo(function TaskRow({
       bare={bare}
       title={title}
       subtitle={facts.filter(Boolean).join(' · ') + (blockedReason ? `\n${blockedReason}` : '')}
-      leading={!bare && <Avatar name={assigneeId ? assignee : null} />}
+      leading={!bare && <Avatar name={assigneeId ? nameOf(assigneeId) : null} />}
       badges={[
         showsStatus && { text: t(`tasks.status.${status}`), ...statusLooks[status] },
         blockedReason !== null && { text: t('tasks.blocked.badge'), tone: 'danger', icon: 'hand-left' },

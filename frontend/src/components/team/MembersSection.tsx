@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { wrappable } from '@/components/account/wrappable';
 import { Avatar, Card, Column, ListRow, Section, Text } from '@/components/ui';
+import { useFittedName } from '@/hooks/useFittedName';
 import { useMe } from '@/hooks/useMe';
 import { useMembers } from '@/hooks/useMembers';
 import { useIsUnsent } from '@/hooks/useUnsentEdits';
@@ -12,12 +13,13 @@ import { MemberSheet } from './MemberSheet';
 function MemberRow({ member, onOpen }: { member: Member; onOpen(): void }): ReactElement {
   const { t } = useTranslation();
   const { user, isLead } = useMe();
+  const name = useFittedName(member.displayName);
   const isSelf = member.userId === user.id;
   return (
     <ListRow
       bare
       leading={<Avatar name={member.displayName} size={40} />}
-      title={isSelf ? t('team.members.you', { name: member.displayName }) : member.displayName}
+      title={isSelf ? t('team.members.you', { name }) : name}
       subtitle={wrappable(member.email)}
       badges={[member.role === 'lead' && { text: t('team.roles.lead'), tone: 'pink', icon: 'star' }]}
       isUnsent={useIsUnsent(member.id)}

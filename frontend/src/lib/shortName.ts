@@ -1,0 +1,8 @@
+const LONGEST_IN_FULL = 20;
+
+/** A long name as its first word and last initial, for a line that has other facts to hold. */
+export function shortName(name: string): string {
+  const [first, ...rest] = name.trim().split(/\s+/);
+  const [initial] = rest.at(-1) ?? '';
+  return name.length > LONGEST_IN_FULL && initial ? `${first} ${initial}.` : name;
+}
