@@ -66,7 +66,7 @@ export type Space = keyof typeof space;
 
 export const radius = { control: 12, card: 16, header: 20, round: 999 } as const;
 
-export const sizes = { target: 44, wideFrom: 900, page: 1180, column: 720, sheet: 560 } as const;
+export const sizes = { target: 44, wideFrom: 900, page: 1180, column: 720, aside: 340, sheet: 560 } as const;
 
 export const typography = {
   display: { ...fontFor(900), fontSize: 28, lineHeight: 34 },

@@ -6,13 +6,15 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import * as z from 'zod';
-import { ChipsField, DateField, SubmitButton, TextField } from '@/components/form';
+import { ChipsField, DateField, FooterActions, SubmitButton, TextField } from '@/components/form';
 import { ReleaseField } from '@/components/releases/ReleaseField';
-import { Button, Notice, Screen } from '@/components/ui';
+import { Button, Column, Notice, Screen, SideBySide } from '@/components/ui';
 import { keepDraft, type DocDraft } from '@/hooks/useDocDraft';
 import { useEditForm } from '@/hooks/useEditForm';
+import { useIsWide } from '@/hooks/useIsWide';
 import { confirmDiscard } from '@/lib/confirmations';
 import { goBack } from '@/lib/links';
+import { DocPreview } from './DocPreview';
 
 const formSchema = docFieldsSchema.extend({
   decidedAt: z
@@ -68,36 +70,53 @@ export function DocEditor({ doc, draftKey, draft, save, ...screen }: DocEditorPr
     goBack(screen.parent);
   }
 
-  const isDecision = useWatch({ control, name: 'kind' }) === 'decision';
+  const isWide = useIsWide();
+  const [kind, body] = useWatch({ control, name: ['kind', 'body'] });
+  const isDecision = kind === 'decision';
   const kinds = docKinds.map((value) => ({ value, label: t(`docs.kinds.${value}`) }));
   const statuses = decisionStatuses.map((value) => ({ value, label: t(`docs.statuses.${value}`) }));
   return (
-    <Screen {...screen} footer={<SubmitButton form={form} submitLabel={t('common.save')} />}>
-      {draft && <Notice icon="create" text={t('docs.draftRestored')} />}
-      <TextField
-        form={form}
-        name="title"
-        label={t('docs.titleField')}
-        onSubmitEditing={() => form.setFocus('body')}
-        blurOnSubmit={false}
-      />
-      <ChipsField form={form} name="kind" label={t('docs.kind')} options={kinds} />
-      {isDecision && (
-        <>
-          <ChipsField form={form} name="decisionStatus" label={t('docs.status')} options={statuses} />
-          <DateField form={form} name="decidedAt" label={t('docs.decidedAt')} />
-        </>
-      )}
-      <TextField
-        form={form}
-        name="body"
-        label={t('docs.text')}
-        hint={t('docs.textHint')}
-        multiline
-        style={styles.body}
-      />
-      <ReleaseField form={form} name="releaseId" projectId={doc.projectId} />
-      {(draft || form.isDirty) && <Button look="danger" title={t('docs.discardDraft')} onPress={discard} />}
+    <Screen
+      {...screen}
+      wide
+      footer={
+        <FooterActions>
+          <SubmitButton form={form} submitLabel={t('common.save')} />
+        </FooterActions>
+      }
+    >
+      <SideBySide>
+        <Column gap="xl">
+          {draft && <Notice icon="create" text={t('docs.draftRestored')} />}
+          <TextField
+            form={form}
+            name="title"
+            label={t('docs.titleField')}
+            onSubmitEditing={() => form.setFocus('body')}
+            blurOnSubmit={false}
+          />
+          <ChipsField form={form} name="kind" label={t('docs.kind')} options={kinds} />
+          {isDecision && (
+            <>
+              <ChipsField form={form} name="decisionStatus" label={t('docs.status')} options={statuses} />
+              <DateField form={form} name="decidedAt" label={t('docs.decidedAt')} />
+            </>
+          )}
+          <TextField
+            form={form}
+            name="body"
+            label={t('docs.text')}
+            hint={t('docs.textHint')}
+            multiline
+            style={styles.body}
+          />
+          <ReleaseField form={form} name="releaseId" projectId={doc.projectId} />
+          {(draft || form.isDirty) && (
+            <Button look="danger" title={t('docs.discardDraft')} onPress={discard} />
+          )}
+        </Column>
+        {isWide && <DocPreview body={body} />}
+      </SideBySide>
     </Screen>
   );
 }

@@ -6,3 +6,4 @@ export { OptionSheet, Select } from './Select';
 export { AmountField, NumberField, TextField } from './TextFields';
 export { useMemberOptions } from './useMemberOptions';
 export { submitOnEnter } from './submitOnEnter';
+export { FooterActions } from './FooterActions';

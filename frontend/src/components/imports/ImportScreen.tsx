@@ -3,7 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Field } from '@/components/form';
+import { Field, FooterActions } from '@/components/form';
 import {
   Button,
   Card,
@@ -102,10 +102,10 @@ export function ImportScreen(): ReactElement {
         {...frame}
         fixed
         footer={
-          <>
+          <FooterActions>
             {!isMapping && notice}
             {submit}
-          </>
+          </FooterActions>
         }
       >
         <PreviewList preview={preview} header={summary} />

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { Button, EmptyState, ListRow, Screen, Section, Text } from '@/components/ui';
+import { Button, CardGrid, EmptyState, ListRow, Screen, Section, Text } from '@/components/ui';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useWorkspace } from '@/hooks/useWorkspace';
 import { sendableEdits, type Edit } from '@/lib/edits/edit';
@@ -26,7 +26,12 @@ export function OutboxScreen(): ReactElement {
   const sendable = new Set(sendableEdits(edits));
 
   return (
-    <Screen title={t('offline.outbox.title')} subtitle={t('offline.outbox.subtitle')} parent={links.today}>
+    <Screen
+      wide
+      title={t('offline.outbox.title')}
+      subtitle={t('offline.outbox.subtitle')}
+      parent={links.today}
+    >
       {edits.length + uploads.length === 0 && (
         <EmptyState
           icon="cloud-done"
@@ -36,9 +41,11 @@ export function OutboxScreen(): ReactElement {
       )}
       {refused.length > 0 && (
         <Section title={t('offline.outbox.refused')} icon="alert-circle">
-          {refused.map((edit) => (
-            <RefusedEditCard key={edit.key} edit={edit} onFix={() => setFixing(edit)} />
-          ))}
+          <CardGrid>
+            {refused.map((edit) => (
+              <RefusedEditCard key={edit.key} edit={edit} onFix={() => setFixing(edit)} />
+            ))}
+          </CardGrid>
         </Section>
       )}
       {waiting.length > 0 && (
@@ -51,30 +58,34 @@ export function OutboxScreen(): ReactElement {
           }
         >
           {isOffline && <Text>{t('offline.outbox.sendsWhenOnline')}</Text>}
-          {waiting.map((edit) => (
-            <ListRow
-              key={edit.key}
-              icon="cloud-upload"
-              tone="muted"
-              title={edit.label}
-              subtitle={ageOf(edit)}
-              badges={[!sendable.has(edit) && { text: t('offline.outbox.held'), tone: 'warning' }]}
-            />
-          ))}
+          <CardGrid>
+            {waiting.map((edit) => (
+              <ListRow
+                key={edit.key}
+                icon="cloud-upload"
+                tone="muted"
+                title={edit.label}
+                subtitle={ageOf(edit)}
+                badges={[!sendable.has(edit) && { text: t('offline.outbox.held'), tone: 'warning' }]}
+              />
+            ))}
+          </CardGrid>
         </Section>
       )}
       {uploads.length > 0 && (
         <Section title={t('offline.outbox.uploads')} icon="image">
-          {uploads.map(({ design, refusal }) => (
-            <ListRow
-              key={design.id}
-              icon="image"
-              tone={refusal ? 'danger' : 'muted'}
-              title={design.title}
-              subtitle={refusal?.message ?? t('common.pending')}
-              onPress={() => router.push(links.room(design.projectId, 'designs'))}
-            />
-          ))}
+          <CardGrid>
+            {uploads.map(({ design, refusal }) => (
+              <ListRow
+                key={design.id}
+                icon="image"
+                tone={refusal ? 'danger' : 'muted'}
+                title={design.title}
+                subtitle={refusal?.message ?? t('common.pending')}
+                onPress={() => router.push(links.room(design.projectId, 'designs'))}
+              />
+            ))}
+          </CardGrid>
         </Section>
       )}
       {fixing && <FixEditSheet edit={fixing} onClose={() => setFixing(null)} />}

@@ -1,15 +1,18 @@
 import { bugFromStep } from '@cockpit/core/rules/testRuns';
 import type { TestRun } from '@cockpit/core/schemas/qa';
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { FooterActions } from '@/components/form';
 import { ItemScreen } from '@/components/rooms/ItemScreen';
-import { Button, Card, Column, ListRow, Meter, Row, Text } from '@/components/ui';
+import { Figure } from '@/components/sprints/Figure';
+import { Button, Card, Column, ListRow, Meter, Row, SideBySide, Text } from '@/components/ui';
 import { useMe } from '@/hooks/useMe';
 import { useMembers } from '@/hooks/useMembers';
 import { deleteRun, markStep, useTestRun } from '@/hooks/useTestCases';
 import { formatInstant } from '@/lib/format';
+import { itemLink } from '@/lib/links';
 import { space } from '@/theme';
 import { NewBugSheet } from './BugSheet';
 import { resultLooks, runBadges } from './qaBadges';
@@ -47,6 +50,29 @@ function CurrentStep({ run: { steps, results } }: { run: TestRun }): ReactElemen
       </Text>
       <Text variant="title">{steps[results.length]}</Text>
       <Meter label={position} percent={(100 * results.length) / steps.length} tone="pink" />
+    </Card>
+  );
+}
+
+function Summary({ run: { results, testCaseId } }: { run: TestRun }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Card tone="warm">
+      <Row top wrap>
+        {(['pass', 'fail', 'skip'] as const).map((result) => (
+          <Figure
+            key={result}
+            value={String(results.filter((each) => each === result).length)}
+            caption={t(`qa.tally.${result}`)}
+          />
+        ))}
+      </Row>
+      <Button
+        look="ghost"
+        icon="flask"
+        title={t('qa.openCase')}
+        onPress={() => router.dismissTo(itemLink('test_case', testCaseId))}
+      />
     </Card>
   );
 }
@@ -92,19 +118,29 @@ export function TestRunScreen(): ReactElement {
     <ItemScreen
       read={read}
       room="qa"
+      wide
       title={t('qa.testRun')}
       badges={runBadges}
       deletion={{ title: t('qa.deleteRun'), effect: t('qa.deleteRunEffect'), run: deleteRun }}
-      footer={read.data?.runnerId === user.id && !read.data.finishedAt && <MarkButtons run={read.data} />}
+      footer={
+        read.data?.runnerId === user.id &&
+        !read.data.finishedAt && (
+          <FooterActions>
+            <MarkButtons run={read.data} />
+          </FooterActions>
+        )
+      }
     >
       {(run) => (
-        <>
-          {!run.finishedAt && <CurrentStep run={run} />}
+        <SideBySide gap="xl">
+          <Column gap="xl">
+            {run.finishedAt ? <Summary run={run} /> : <CurrentStep run={run} />}
+            <Text variant="meta">
+              {t('qa.runBy', { name: nameOf(run.runnerId), when: formatInstant(run.createdAt) })}
+            </Text>
+          </Column>
           <MarkedSteps run={run} />
-          <Text variant="meta">
-            {t('qa.runBy', { name: nameOf(run.runnerId), when: formatInstant(run.createdAt) })}
-          </Text>
-        </>
+        </SideBySide>
       )}
     </ItemScreen>
   );

@@ -3,7 +3,7 @@ import type { SprintView } from '@cockpit/core/schemas/sprintView';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, List, Loaded, Screen } from '@/components/ui';
+import { EmptyState, List, Loaded, Screen, SideBySide } from '@/components/ui';
 import { useMe } from '@/hooks/useMe';
 import { useSprintView } from '@/hooks/useSprints';
 import { links } from '@/lib/links';
@@ -22,10 +22,10 @@ function Ledger({ view }: { view: SprintView }): ReactElement {
         items={latestFirst(view.spend)}
         perRow={1}
         header={
-          <>
+          <SideBySide gap="md">
             <BudgetCard view={view} inLedger />
             {view.spend.length > 0 && <SpendPlot view={view} />}
-          </>
+          </SideBySide>
         }
         empty={
           <EmptyState

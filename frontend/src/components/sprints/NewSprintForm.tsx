@@ -5,9 +5,9 @@ import { router } from 'expo-router';
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { SubmitButton, submitOnEnter } from '@/components/form';
+import { FooterActions, SubmitButton, submitOnEnter } from '@/components/form';
 import { ProjectFields } from '@/components/projects/ProjectFields';
-import { Card, Notice, Toggle } from '@/components/ui';
+import { Card, Column, Notice, SideBySide, Toggle } from '@/components/ui';
 import { useEditForm } from '@/hooks/useEditForm';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useMe } from '@/hooks/useMe';
@@ -17,6 +17,7 @@ import { itemLink, links } from '@/lib/links';
 import { NewSprintFrame } from './NewSprintFrame';
 import { planFormSchema, prefilledPlan } from './planForm';
 import { SprintFields } from './SprintFields';
+import { VelocitySection } from './VelocitySection';
 
 const schema = planFormSchema.safeExtend({
   projectName: projectSchema.shape.name,
@@ -57,29 +58,52 @@ export function NewSprintForm({ project, planning, children }: NewSprintFormProp
   });
   useLeaveGuard(form.isDirty && !form.isSaving && !form.formState.isSubmitSuccessful);
 
+  const fields = (
+    <Card {...submitOnEnter(form)}>
+      <SprintFields workingDays={team.workingDays} velocity={velocity} />
+    </Card>
+  );
+  const start = active ? (
+    <Notice text={t('sprints.waitsFor', { name: active.name })} />
+  ) : (
+    <Toggle
+      label={t('sprints.new.startNow')}
+      hint={t('sprints.new.startNowHint')}
+      value={wantsStart}
+      onChange={setWantsStart}
+    />
+  );
+
   return (
     <NewSprintFrame
-      footer={<SubmitButton form={form} submitLabel={t(startsNow ? 'sprints.start' : 'sprints.plan')} />}
+      footer={
+        <FooterActions>
+          <SubmitButton form={form} submitLabel={t(startsNow ? 'sprints.start' : 'sprints.plan')} />
+        </FooterActions>
+      }
     >
-      {children}
       <FormProvider {...form}>
-        {!project && (
-          <Card tone="warm">
-            <ProjectFields nameField="projectName" isNew onSubmit={form.submit} />
-          </Card>
-        )}
-        <Card {...submitOnEnter(form)}>
-          <SprintFields workingDays={team.workingDays} velocity={velocity} />
-        </Card>
-        {active ? (
-          <Notice text={t('sprints.waitsFor', { name: active.name })} />
+        {project ? (
+          <SideBySide gap="xl">
+            <Column gap="xl">
+              {children}
+              {fields}
+            </Column>
+            <Column gap="xl">
+              {start}
+              <VelocitySection velocity={velocity} />
+            </Column>
+          </SideBySide>
         ) : (
-          <Toggle
-            label={t('sprints.new.startNow')}
-            hint={t('sprints.new.startNowHint')}
-            value={wantsStart}
-            onChange={setWantsStart}
-          />
+          <SideBySide gap="xl">
+            <Card tone="warm">
+              <ProjectFields nameField="projectName" isNew onSubmit={form.submit} />
+            </Card>
+            <Column gap="xl">
+              {fields}
+              {start}
+            </Column>
+          </SideBySide>
         )}
       </FormProvider>
     </NewSprintFrame>

@@ -7,5 +7,5 @@ export function NewSprintFrame(
   screen: Pick<ComponentProps<typeof Screen>, 'children' | 'footer'>,
 ): ReactElement {
   const { t } = useTranslation();
-  return <Screen {...screen} title={t('sprints.new.title')} parent={links.today} />;
+  return <Screen {...screen} wide title={t('sprints.new.title')} parent={links.today} />;
 }

@@ -9,7 +9,7 @@ import { pointsBadge } from '@/components/changeRequests/badges';
 import { FewAtATime } from '@/components/ui/FewAtATime';
 import { PersonLoadRow } from '@/components/tasks/PersonLoadRow';
 import { TaskRow } from '@/components/tasks/TaskRow';
-import { Button, Card, Column, IconButton, ListRow, Meter, Row, Section, Text } from '@/components/ui';
+import { Button, Card, IconButton, ListRow, Meter, Row, Section, Text } from '@/components/ui';
 import { useEveryonesLoad } from '@/hooks/useEveryonesLoad';
 import { useMe } from '@/hooks/useMe';
 import { changeSprint } from '@/hooks/useSprintEdits';
@@ -20,6 +20,7 @@ import { explainProblem } from '@/lib/problems';
 import { showSnack } from '@/store/snackbar';
 import { space } from '@/theme';
 import { Figure } from './Figure';
+import { VelocitySection } from './VelocitySection';
 
 function CommitmentCard({
   view: { sprint, tasks },
@@ -69,29 +70,6 @@ function CommitmentCard({
         </Row>
       )}
     </Card>
-  );
-}
-
-function VelocitySection({ velocity }: { velocity: Velocity[] }): ReactElement {
-  const { t } = useTranslation();
-  const most = Math.max(...velocity.map(({ donePoints }) => donePoints));
-  return (
-    <Section title={t('sprints.planning.velocity')} icon="speedometer">
-      <Card>
-        {velocity.map(({ sprintId, name, donePoints, workingDayCount }) => (
-          <Column key={sprintId} gap="xs">
-            <Row spread wrap>
-              <Text variant="label">{name}</Text>
-              <Text variant="meta">{`${t('common.points', { count: donePoints })} · ${t('sprints.workingDays', { count: workingDayCount })}`}</Text>
-            </Row>
-            <Meter percent={(100 * donePoints) / most} label={name} tone="pink" />
-          </Column>
-        ))}
-        <Text variant="meta">
-          {t(velocity.length > 0 ? 'sprints.planning.velocityHint' : 'sprints.planning.noVelocity')}
-        </Text>
-      </Card>
-    </Section>
   );
 }
 

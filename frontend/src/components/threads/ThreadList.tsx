@@ -10,11 +10,13 @@ import { useClock } from '@/store/clock';
 
 const PREVIEW_LENGTH = 120;
 
-export function ThreadList(): ReactElement {
+/** Beside an open thread, it marks that one and swaps it for the one that is chosen. */
+export function ThreadList({ openId }: { openId?: string }): ReactElement {
   const { t } = useTranslation();
-  const { nameOf } = useMembers();
+  const { shortNameOf } = useMembers();
   const { now } = useClock();
   const read = usePagedRead('GET /threads', {});
+  const open = (id: string): void => router[openId ? 'replace' : 'push'](links.room(id, 'thread'));
   return (
     <PagedList
       read={read}
@@ -25,13 +27,17 @@ export function ThreadList(): ReactElement {
           subtitle={
             lastMessage
               ? t('threads.lastMessage', {
-                  name: nameOf(lastMessage.authorId),
+                  name: shortNameOf(lastMessage.authorId),
                   body: lastMessage.body.slice(0, PREVIEW_LENGTH),
                 })
               : t('threads.empty')
           }
-          badges={[lastMessage && { text: formatAgo(lastMessage.sentAt, now), tone: 'muted' }]}
-          onPress={() => router.push(links.room(id, 'thread'))}
+          tone={id === openId ? 'pink' : 'violet'}
+          badges={[
+            id === openId && { text: t('threads.open'), tone: 'pink' },
+            lastMessage && { text: formatAgo(lastMessage.sentAt, now), tone: 'muted' },
+          ]}
+          onPress={id === openId ? undefined : () => open(id)}
         />
       )}
       empty={
