@@ -189,4 +189,7 @@ test('offline, the timeline, the team view and the workflow follow edits that ar
   await press(page, 'Back');
   await press(page, 'Back');
   await expect(button(page, /^Releases.*Waiting to send/)).toBeVisible();
+  await press(page, /edits waiting/);
+  for (const label of ['Move to Doing: Refunds', 'Move to Done: Refunds'])
+    await expect(shown(page, label)).toBeVisible();
 });

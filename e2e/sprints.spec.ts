@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import type { TestServer } from '../backend/test/support/server';
+import { formSprintingTeam } from '../backend/test/support/teams';
 import { checkScreen } from './support/checkScreen';
 import { button, shown } from './support/controls';
 import { expect, test, withSampleTeam } from './support/fixtures';
@@ -67,6 +68,41 @@ test('a new Lead runs two whole sprints, with a carry-over', async ({ server, op
     .toMatch(
       /12 of 20 points done \(60%\)\nSpent €0.00 of €1,000.50.*Done\n- HAR-1 Checkout \(12\)\n\nCarried over\n- HAR-2 Refunds \(8\)$/s,
     );
+});
+
+test('the close offers to commit to what carries over, and Project Home then leads to that sprint', async ({
+  server,
+  open,
+}) => {
+  const { lead, project, sprint } = await formSprintingTeam(server);
+  await lead.call('POST /tasks', { sprintId: sprint.id, title: 'Offline tickets', points: 34 });
+  const page = await open(lead, `/project/${project.id}`);
+  await button(page, 'Close sprint').click();
+  await expect(shown(page, '34 points carry over')).toBeVisible();
+  await button(page, 'Commit to 34').click();
+  await page.getByLabel('Sprint name').fill('Spring');
+  await page.getByRole('dialog').getByRole('button', { name: 'Close sprint' }).click();
+  await expect(button(page, 'Share recap')).toBeVisible();
+  await button(page, 'Back').click();
+  await button(page, 'Open Spring').click();
+  await expect(shown(page, 'The tasks match the commitment.')).toBeVisible();
+});
+
+test('a new sprint made at the close follows the one that is already planned', async ({ server, open }) => {
+  const page = await open(await (await withSampleTeam(server))('maya'), '/projects');
+  await button(page, /Ferry app/).click();
+  await button(page, 'Close sprint').click();
+  await page.getByRole('radio', { name: 'A new sprint' }).click();
+  await expect(page.getByLabel('Sprint name')).toHaveValue('Sprint 16');
+  await expect(page.getByLabel('Start', { exact: true })).toHaveValue('2027-03-26');
+});
+
+test('the board still offers the import once it has tasks', async ({ server, open }) => {
+  const { lead, sprint } = await formSprintingTeam(server);
+  const page = await open(lead, `/sprint/${sprint.id}/board`);
+  await quickAdd(page, 'Seat map', 3);
+  await button(page, 'Import tasks').click();
+  await expect(page).toHaveURL(`/sprint/${sprint.id}/import`);
 });
 
 test('a project, its sprint and a task are made offline, and the start shows as pending', async ({

@@ -38,8 +38,11 @@ export async function addTask(sprint: Sprint, draft: TaskDraft): Promise<void> {
 }
 
 function detailsOf(task: Task, changes: TaskChanges, timeZone: string): EditDetails {
+  const { title } = task;
   return {
-    label: t('tasks.edits.change', { title: task.title }),
+    label: changes.status
+      ? t('tasks.edits.move', { title, status: t(`tasks.status.${changes.status}`) })
+      : t('tasks.edits.change', { title }),
     changes: [taskChange(task, changes, timeZone)],
   };
 }

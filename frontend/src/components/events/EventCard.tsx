@@ -68,7 +68,7 @@ export function EventCard({ event, isFeatured, onEdit }: EventCardProps): ReactE
           </Column>
           {onEdit && (
             <IconButton
-              icon="create-outline"
+              icon="create"
               look="ghost"
               label={t('events.editOne', { title: event.title })}
               onPress={() => onEdit(event)}

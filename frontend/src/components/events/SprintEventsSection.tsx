@@ -2,7 +2,7 @@ import type { SprintEvent } from '@cockpit/core/schemas/events';
 import type { SprintView } from '@cockpit/core/schemas/sprintView';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Section, Text } from '@/components/ui';
+import { IconButton, Section, Text } from '@/components/ui';
 import { useMe } from '@/hooks/useMe';
 import { useClock } from '@/store/clock';
 import { AddToCalendar } from './AddToCalendar';
@@ -22,10 +22,10 @@ export function SprintEventsSection({ view: { sprint, events } }: { view: Sprint
       icon="calendar"
       action={
         isLead && (
-          <Button
+          <IconButton
             look="ghost"
             icon="add"
-            title={t('events.schedule')}
+            label={t('events.scheduleOne')}
             onPress={() => setSheet({ event: null })}
           />
         )

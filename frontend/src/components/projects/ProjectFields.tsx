@@ -28,6 +28,7 @@ export function ProjectFields({ nameField, isNew, onSubmit }: ProjectFieldsProps
         form={form}
         name={nameField}
         label={t('projects.fields.name')}
+        autoFocus={!form.formState.defaultValues?.[nameField]}
         selectTextOnFocus={isNew}
         onChangeText={typeName}
         onSubmitEditing={onSubmit}

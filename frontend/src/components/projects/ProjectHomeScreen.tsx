@@ -2,11 +2,12 @@ import type { ProjectSummary } from '@cockpit/core/schemas/projects';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { NoActiveSprint } from '@/components/sprints/NoActiveSprint';
 import { SprintHeaderCard } from '@/components/sprints/SprintHeaderCard';
 import { SprintListSection } from '@/components/sprints/SprintListSection';
 import { StageNotice } from '@/components/sprints/StageNotice';
 import { SprintTasksSection } from '@/components/tasks/SprintTasksSection';
-import { Column, EmptyState, Loaded, Screen, SideBySide } from '@/components/ui';
+import { Column, Loaded, Screen, SideBySide } from '@/components/ui';
 import { useMe } from '@/hooks/useMe';
 import { useProjectRead } from '@/hooks/useProjects';
 import { useOpenSprints, useSprintView } from '@/hooks/useSprints';
@@ -15,8 +16,6 @@ import { ProjectFormSheet } from './ProjectFormSheet';
 import { WorkflowSection } from './WorkflowSection';
 
 function ProjectHome({ project: { id, activeSprint } }: { project: ProjectSummary }): ReactElement {
-  const { t } = useTranslation();
-  const { isLead } = useMe();
   const read = useSprintView(activeSprint?.id);
   const openSprints = useOpenSprints(id);
   return (
@@ -28,12 +27,7 @@ function ProjectHome({ project: { id, activeSprint } }: { project: ProjectSummar
         {activeSprint ? (
           <Loaded read={read}>{(view) => <SprintHeaderCard view={view} />}</Loaded>
         ) : (
-          <EmptyState
-            icon="flag"
-            title={t('projects.noActiveSprint')}
-            text={t(isLead ? 'projects.startHint' : 'projects.askLead')}
-            action={isLead && { title: t('sprints.start'), onPress: () => router.push(links.newSprint(id)) }}
-          />
+          <NoActiveSprint projectId={id} next={openSprints.find(({ state }) => state === 'planned')} />
         )}
         <WorkflowSection projectId={id} />
       </Column>

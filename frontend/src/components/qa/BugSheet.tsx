@@ -37,7 +37,7 @@ function BugForm({ projectId, defaults, save, ...sheet }: BugFormProps): ReactEl
   const members = useMemberOptions(t('common.unassigned'));
   return (
     <FormSheet {...sheet} form={form} submitLabel={t('qa.saveBug')}>
-      <TextField form={form} name="title" label={t('qa.titleField')} />
+      <TextField form={form} name="title" label={t('qa.titleField')} autoFocus={!defaults.title} />
       <ChipsField form={form} name="severity" label={t('qa.severity')} options={severities} />
       <TextField form={form} name="steps" label={t('qa.stepsToReproduce')} multiline />
       <SelectField form={form} name="assigneeId" label={t('qa.assignee')} options={members} />

@@ -36,7 +36,7 @@ export function TestCaseSheet({ projectId, testCase, onClose }: TestCaseSheetPro
       submitLabel={t('qa.saveCase')}
       onClose={onClose}
     >
-      <TextField form={form} name="title" label={t('qa.titleField')} />
+      <TextField form={form} name="title" label={t('qa.titleField')} autoFocus={!testCase} />
       <TextField
         form={form}
         name="steps"

@@ -33,7 +33,7 @@ export function NotesSection({ release, onEdit }: { release: ReleaseView; onEdit
           {isLead && (
             <Button
               look="ghost"
-              icon="create-outline"
+              icon="create"
               title={t('releases.notes.edit')}
               onPress={onEdit}
               style={styles.action}

@@ -21,10 +21,12 @@ export function ReleasePicker({ projectId, value, onChange }: ReleasePickerProps
     value: id,
     label: t('releases.picker.option', { version, state: t(`releases.state.${state}`) }),
   }));
+  const hasNone = isLoaded && options.length === 0 && value === null;
   return (
     <Select<string | null>
       label={t('releases.one')}
-      hint={isLoaded && options.length === 0 ? t('releases.picker.none') : undefined}
+      disabled={hasNone}
+      hint={hasNone ? t('releases.picker.none') : undefined}
       options={[{ value: null, label: t('common.none') }, ...options]}
       value={value}
       onChange={onChange}

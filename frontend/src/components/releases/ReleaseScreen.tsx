@@ -36,7 +36,7 @@ export function ReleaseScreen(): ReactElement {
       actions={[
         isLead &&
           known && {
-            icon: 'create-outline',
+            icon: 'create',
             label: t('releases.form.edit'),
             onPress: () => setSheet('plan'),
           },

@@ -54,7 +54,7 @@ export function ItemScreen<Item extends { id: string; projectId: string; title: 
       subtitle={project?.name}
       parent={parent}
       onRefresh={read.refetch}
-      actions={[read.data && onEdit && { icon: 'create-outline', label: t('common.edit'), onPress: onEdit }]}
+      actions={[read.data && onEdit && { icon: 'create', label: t('common.edit'), onPress: onEdit }]}
     >
       <Loaded read={read}>
         {(item) => (

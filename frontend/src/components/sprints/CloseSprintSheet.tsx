@@ -1,5 +1,6 @@
 import { VELOCITY_SPRINTS, velocityOf } from '@cockpit/core/rules/planning';
-import type { Velocity } from '@cockpit/core/schemas/planning';
+import { sumPoints } from '@cockpit/core/rules/tasks';
+import type { Planning } from '@cockpit/core/schemas/planning';
 import type { SprintView } from '@cockpit/core/schemas/sprintView';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
@@ -66,9 +67,9 @@ function Outcome({ view: { tasks, burndown } }: { view: SprintView }): ReactElem
 
 function CloseForm({
   view,
-  earlier,
+  planning,
   onClose,
-}: CloseSprintSheetProps & { earlier: Velocity[] }): ReactElement {
+}: CloseSprintSheetProps & { planning?: Planning }): ReactElement {
   const { t } = useTranslation();
   const { team } = useMe();
   const { sprint, tasks, burndown } = view;
@@ -76,12 +77,15 @@ function CloseForm({
   const [chosen, setChosen] = useState<string>();
   const [startsNext, setStartsNext] = useState(false);
   const destination = chosen ?? planned[0]?.id ?? NEW_SPRINT;
-  const hasUnfinished = tasks.some(({ status }) => status !== 'done');
-  const velocity = [velocityOf(sprint, burndown), ...earlier].slice(0, VELOCITY_SPRINTS);
+  const unfinished = tasks.filter(({ status }) => status !== 'done');
+  const hasUnfinished = unfinished.length > 0;
+  const velocity = [velocityOf(sprint, burndown), ...(planning?.velocity ?? [])].slice(0, VELOCITY_SPRINTS);
+  const latest = planning?.latestSprint;
+  const previous = latest?.state === 'planned' ? latest : { ...sprint, state: 'closed' as const };
 
   const form = useEditForm({
     schema: planFormSchema,
-    defaults: prefilledPlan(team, { ...sprint, state: 'closed' }, velocity),
+    defaults: prefilledPlan(team, previous, velocity),
     async save(plan) {
       const next =
         destination === NEW_SPRINT
@@ -124,7 +128,11 @@ function CloseForm({
       </Field>
       {destination === NEW_SPRINT && (
         <FormProvider {...form}>
-          <SprintFields workingDays={team.workingDays} velocity={velocity} />
+          <SprintFields
+            workingDays={team.workingDays}
+            velocity={velocity}
+            carriedPoints={sumPoints(unfinished)}
+          />
         </FormProvider>
       )}
       {destination !== NOWHERE && (
@@ -138,7 +146,7 @@ export function CloseSprintSheet({ view, onClose }: CloseSprintSheetProps): Reac
   const { t } = useTranslation();
   const planning = usePlanning(view.sprint.projectId);
   if (planning.status !== 'loading')
-    return <CloseForm view={view} earlier={planning.data?.velocity ?? []} onClose={onClose} />;
+    return <CloseForm view={view} planning={planning.data} onClose={onClose} />;
   return (
     <Sheet title={t('sprints.edits.close', { name: view.sprint.name })} onClose={onClose}>
       <Spinner />

@@ -73,15 +73,22 @@ interface SprintFieldsProps {
   workingDays: number[];
   velocity: Velocity[];
   isCurrencyLocked?: boolean;
+  /** The points of the unfinished work that the sprint will take over. */
+  carriedPoints?: number;
 }
 
 /** The fields of a sprint's plan, for whichever form is provided around them. */
-export function SprintFields({ workingDays, velocity, isCurrencyLocked }: SprintFieldsProps): ReactElement {
+export function SprintFields({
+  workingDays,
+  velocity,
+  isCurrencyLocked,
+  carriedPoints = 0,
+}: SprintFieldsProps): ReactElement {
   const { t } = useTranslation();
   const form = useFormContext<SprintPlan>();
-  const [startDate, endDate, daysOff, currency] = useWatch({
+  const [startDate, endDate, daysOff, currency, committedPoints] = useWatch({
     control: form.control,
-    name: ['startDate', 'endDate', 'daysOff', 'currency'],
+    name: ['startDate', 'endDate', 'daysOff', 'currency', 'committedPoints'],
   });
   const calendar = { startDate, endDate, daysOff, workingDays };
   const hasDates = Boolean(startDate && endDate) && !sprintLengthProblem(calendar);
@@ -115,6 +122,21 @@ export function SprintFields({ workingDays, velocity, isCurrencyLocked }: Sprint
             : t('sprints.fields.suggested', { count: suggested })
         }
       />
+      {carriedPoints > 0 && (
+        <Row spread wrap>
+          <Text variant="meta" color={carriedPoints > committedPoints ? 'warning' : 'muted'}>
+            {t('sprints.close.carried', { count: carriedPoints })}
+          </Text>
+          <Button
+            look="quiet"
+            title={t('sprints.planning.commitTo', { count: carriedPoints })}
+            disabled={carriedPoints === committedPoints}
+            onPress={() =>
+              form.setValue('committedPoints', carriedPoints, { shouldDirty: true, shouldValidate: true })
+            }
+          />
+        </Row>
+      )}
       <Row top wrap gap="md">
         <Column style={styles.amount}>
           <AmountField

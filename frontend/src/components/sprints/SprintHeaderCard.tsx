@@ -57,7 +57,7 @@ export function SprintHeaderCard({ view }: { view: SprintView }): ReactElement {
           look="ghost"
           style={styles.action}
           icon="stats-chart"
-          title={t('sprints.chart')}
+          title={t('sprints.detailsShort')}
           onPress={() => openItem('sprint', sprint.id)}
         />
         <Button

@@ -9,7 +9,19 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SprintPage } from '@/components/sprints/SprintPage';
 import { StageNotice } from '@/components/sprints/StageNotice';
-import { Chip, Column, EmptyState, Icon, Input, List, Row, Screen, Segments, Text } from '@/components/ui';
+import {
+  Button,
+  Chip,
+  Column,
+  EmptyState,
+  Icon,
+  Input,
+  List,
+  Row,
+  Screen,
+  Segments,
+  Text,
+} from '@/components/ui';
 import { Panes } from '@/components/ui/Layout';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useMe } from '@/hooks/useMe';
@@ -37,6 +49,8 @@ function Board({ view: { sprint, tasks, burndown } }: { view: SprintView }): Rea
   );
   const isOpen = sprint.state !== 'closed';
   const isFiltered = isMine || search.trim() !== '';
+  const importing = { title: t('tasks.import'), onPress: () => router.push(links.importTasks(sprint.id)) };
+  const offersImport = isOpen && !isFiltered && tasks.length > 0;
   const headingOf = (status: TaskStatus): string =>
     `${t(`tasks.status.${status}`)} ${formatNumber(columns[status].length)}`;
 
@@ -55,13 +69,12 @@ function Board({ view: { sprint, tasks, burndown } }: { view: SprintView }): Rea
 
   function whenEmpty(status: TaskStatus): ReactElement {
     if (tasks.length === 0 && isOpen && status === 'todo') {
-      const action = { title: t('tasks.import'), onPress: () => router.push(links.importTasks(sprint.id)) };
       return (
         <EmptyState
           icon="checkbox"
           title={t('tasks.board.emptyTitle')}
           text={t('tasks.board.emptyText')}
-          action={action}
+          action={importing}
         />
       );
     }
@@ -130,6 +143,11 @@ function Board({ view: { sprint, tasks, burndown } }: { view: SprintView }): Rea
               ref={status === 'todo' ? todoList : undefined}
               items={columns[status]}
               empty={whenEmpty(status)}
+              ListFooterComponent={
+                status === 'todo' && offersImport ? (
+                  <Button look="quiet" icon="download" {...importing} />
+                ) : null
+              }
               renderRow={(task) => (
                 <TaskRow
                   task={task}
@@ -151,6 +169,5 @@ export function BoardScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   search: { flex: 1 },
-
   nothing: { padding: space.xxl },
 });
