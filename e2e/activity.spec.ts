@@ -20,7 +20,7 @@ test('check 11: the assistant lists both open critical bugs, with titles and sev
     await expect(page.getByRole('button', { name: `${title} Critical` })).toBeVisible();
   await checkScreen(page, 'assistant');
 
-  await page.getByRole('button', { name: titles[0] }).click();
+  await page.getByRole('button', { name: `${titles[0]} Critical` }).click();
   await expect(page).toHaveURL(/\/bug\//);
 });
 

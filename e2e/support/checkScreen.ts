@@ -50,6 +50,12 @@ function fullHeight() {
   return Math.min(innerHeight + Math.max(0, ...hidden), 3_600);
 }
 
+/** Waits until the app has drawn the layout for that size. */
+async function resize(page: Page, size: { width: number; height: number }) {
+  await page.setViewportSize(size);
+  await page.evaluate(() => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))));
+}
+
 /**
  * Checks what the page shows now: no axe violation and, at 320, 390 and 1280 wide, 44 point targets that the
  * keyboard reaches, and nothing off the edge.
@@ -67,10 +73,7 @@ export async function checkScreen(page: Page, name: string) {
   expect.soft(found, `axe on ${name}`).toEqual([]);
 
   for (const size of [SMALL_PHONE, PHONE, DESKTOP]) {
-    await page.setViewportSize(size);
-    await page.evaluate(
-      () => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))),
-    );
+    await resize(page, size);
     await expect
       .configure({ soft: true })
       .poll(() => page.evaluate(layoutFaults), { message: `${name} at ${size.width}`, timeout: 5_000 })
@@ -80,5 +83,5 @@ export async function checkScreen(page: Page, name: string) {
     await page.waitForTimeout(250);
     await page.screenshot({ path: join(process.env.SHOTS, `${name}-${size.width}.png`) });
   }
-  await page.setViewportSize(original);
+  await resize(page, original);
 }
