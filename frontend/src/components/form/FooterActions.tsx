@@ -4,13 +4,21 @@ import { Column } from '@/components/ui';
 import { useIsWide } from '@/hooks/useIsWide';
 import { space } from '@/theme';
 
-/** The footer of a wide screen, which sits under the second of its two columns. */
-export function FooterActions({ children }: { children: ReactNode }): ReactElement {
+interface FooterActionsProps {
+  under?: 'first' | 'second';
+  children: ReactNode;
+}
+
+/** The footer of a wide screen, which sits under one of its two columns. */
+export function FooterActions({ under = 'second', children }: FooterActionsProps): ReactElement {
   return (
-    <Column gap="sm" style={useIsWide() && styles.half}>
+    <Column gap="sm" style={useIsWide() && styles[under]}>
       {children}
     </Column>
   );
 }
 
-const styles = StyleSheet.create({ half: { width: '50%', alignSelf: 'flex-end', paddingLeft: space.md } });
+const styles = StyleSheet.create({
+  first: { width: '50%', paddingRight: space.md },
+  second: { width: '50%', alignSelf: 'flex-end', paddingLeft: space.md },
+});

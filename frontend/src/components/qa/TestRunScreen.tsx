@@ -125,7 +125,7 @@ export function TestRunScreen(): ReactElement {
       footer={
         read.data?.runnerId === user.id &&
         !read.data.finishedAt && (
-          <FooterActions>
+          <FooterActions under="first">
             <MarkButtons run={read.data} />
           </FooterActions>
         )
