@@ -30,7 +30,7 @@ export async function expectMainJobFrom(source: string) {
 
   const server = await startProcess({}, [command, 'serve'], { cwd: folder });
   const page = await (await fetch(server.address)).text();
-  const script = await fetch(new URL(/<script src="([^"]+)"/.exec(page)![1]!, server.address));
+  const script = await fetch(new URL(/as="script" href="([^"]+)"/.exec(page)![1]!, server.address));
   expect([script.status, script.headers.get('content-type')]).toEqual([
     200,
     expect.stringMatching(/javascript/),
