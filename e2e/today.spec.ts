@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { formSprintingTeam } from '../backend/test/support/teams';
+import { formSprintingTeam, formTeam, USUAL_SPRINT } from '../backend/test/support/teams';
 import { checkScreen } from './support/checkScreen';
 import { expect, test, withSampleTeam } from './support/fixtures';
 
@@ -158,3 +158,24 @@ for (const [name, plan, donePoints, verdict] of standings) {
     await checkScreen(page, `today-${name.replace(' ', '-')}`);
   });
 }
+
+test('between sprints, Today names the one that is planned first', async ({ server, open }) => {
+  const { lead, member } = await formTeam(server);
+  const { id: projectId } = await lead.call('POST /projects', { name: 'Website', key: 'WEB' });
+  const plan = { ...USUAL_SPRINT, projectId };
+  await lead.call('POST /sprints', { ...plan, name: 'Spring', startDate: '2027-03-08' });
+  await lead.call('POST /sprints', {
+    ...plan,
+    name: 'Summer',
+    startDate: '2027-06-07',
+    endDate: '2027-06-18',
+  });
+  const [lena, milo] = [await open(lead), await open(member)];
+  for (const page of [lena, milo])
+    await expect(page.getByText('Spring is planned for 8 Mar – 12 Mar.')).toBeVisible();
+  await checkScreen(lena, 'today-between-sprints');
+  await lena.getByRole('button', { name: 'Start sprint' }).click();
+  await expect(lena.getByRole('button', { name: 'Start Spring' })).toBeVisible();
+  await milo.getByRole('button', { name: 'Open Spring' }).click();
+  await expect(milo.getByRole('heading', { name: 'Spring', level: 1 })).toBeVisible();
+});

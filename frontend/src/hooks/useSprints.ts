@@ -19,6 +19,11 @@ export function useOpenSprints(projectId: string | undefined): SprintSummary[] {
   return [...(usePagedRead('GET /sprints', input).data?.items ?? [])].reverse();
 }
 
+/** The planned sprint that starts first, in any project. */
+export function useNextPlannedSprint(): SprintSummary | undefined {
+  return usePagedRead('GET /sprints', { state: 'planned', limit: limits.pageSize.max }).data?.items.at(-1);
+}
+
 export function useClosedSprints(projectId: string): PagedRead<Page<SprintSummary>> {
   return usePagedRead('GET /sprints', { projectId, state: 'closed', limit: 5 });
 }

@@ -1,7 +1,7 @@
 export { Avatar } from './Avatar';
 export { Badge, type BadgeProps } from './Badge';
 export { Bubble } from './Bubble';
-export { Button, IconButton } from './Button';
+export { Button, IconButton, type ButtonProps } from './Button';
 export { Card } from './Card';
 export { Chip, Chips, Segments, type Option } from './Choices';
 export { Composer } from './Composer';
