@@ -62,6 +62,9 @@ test('a thread reaches a teammate live, links items, and loses or doubles nothin
   await lena.getByRole('button', { name: 'Delete message: Written in' }).click();
   await lena.getByRole('button', { name: 'Delete', exact: true }).click();
   await expect(milo.getByText('Written in the tunnel')).toHaveCount(0);
+
+  await milo.getByRole('link', { name: 'Task: Seat map' }).press('Enter');
+  await expect(milo).toHaveURL(/\/task\//);
 });
 
 test('a long thread opens at its newest message and pages back', async ({ server, open }) => {

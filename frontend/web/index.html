@@ -28,6 +28,13 @@
         scrollbar-width: thin;
         scrollbar-color: #374151 transparent;
       }
+      [data-tap]:not([aria-disabled]) {
+        cursor: pointer;
+        touch-action: manipulation;
+      }
+      [data-tap]:not([aria-disabled]):active {
+        opacity: 0.7;
+      }
       :focus-visible {
         outline: 2px solid #a78bfa;
         outline-offset: 1px;

@@ -28,12 +28,19 @@ function isQuickToDraw(body: string): boolean {
 }
 
 function openLink(url: string): void {
-  if (!isSafeLink(url)) return;
   Linking.openURL(url).catch(() => showSnack({ message: t('docs.linkFailed'), isProblem: true }));
 }
 
+/** A browser gets a real anchor, which answers to Enter and can be copied. */
+function leadingTo(href: string): object | null {
+  if (!isSafeLink(href)) return null;
+  return Platform.OS === 'web'
+    ? { href, hrefAttrs: { target: '_blank', rel: 'noopener noreferrer' } }
+    : { onPress: () => openLink(href) };
+}
+
 const link: RenderRules['link'] = ({ key, attributes }, children) => (
-  <NativeText key={key} role="link" onPress={() => openLink(attributes.href)}>
+  <NativeText key={key} role="link" {...leadingTo(attributes.href)}>
     {children}
   </NativeText>
 );
