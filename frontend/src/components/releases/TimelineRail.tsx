@@ -137,7 +137,6 @@ export function TimelineRail({ rows, groups, today, header, history }: TimelineR
       renderRow={renderRow}
       getItemType={({ kind }) => kind}
       header={header}
-      drawDistance={600}
     />
   );
 }

@@ -15,6 +15,11 @@ import { rowAt, tabsInRowOrder } from './tabOrder';
 
 const FlashList = later('FlashList');
 
+// The library's distance on phones. On the web it would draw twice as far, in one piece, just as a list opens.
+const DRAW_DISTANCE = 250;
+// Each batch of the first screenful costs a layout, and the library's own are of two rows.
+const FIRST_BATCH = { initialDrawBatchSize: 8 };
+
 interface ListProps<Item> extends Omit<FlashListProps<Item>, 'data' | 'renderItem' | 'children'> {
   ref?: Ref<FlashListRef<Item>>;
   items: readonly Item[];
@@ -50,6 +55,8 @@ export function List<Item extends { id: string }>({
         )}
         ListHeaderComponent={header ? <Column style={styles.cell}>{header}</Column> : null}
         ListEmptyComponent={<View style={styles.cell}>{empty}</View>}
+        drawDistance={DRAW_DISTANCE}
+        overrideProps={FIRST_BATCH}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingTop: space.xs, paddingBottom: space.md + bottom }}
