@@ -1,6 +1,6 @@
 import { ticketMockup } from '@cockpit/core/stand-in/sample/ticketMockup';
-import type { ImageProps, ImageSource } from 'expo-image';
-import { lazy, Suspense, useState, type ReactElement } from 'react';
+import { Image, type ImageProps, type ImageSource } from 'expo-image';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { Icon, Text } from '@/components/ui';
@@ -8,9 +8,6 @@ import { useIsOffline } from '@/hooks/useIsOffline';
 import { useWorkspace } from '@/hooks/useWorkspace';
 import type { Workspace } from '@/lib/workspace';
 import { colors, space } from '@/theme';
-
-// Two screens show mockups, so a plain import would put the library in the first load.
-const Image = lazy(async () => ({ default: (await import('expo-image')).Image }));
 
 function sourceOf({ api, demo }: Workspace, imageUrl: string): ImageSource {
   if (demo) {
@@ -37,15 +34,13 @@ function Picture({ imageUrl, ...image }: MockupProps): ReactElement {
       </Text>
     </View>
   ) : (
-    <Suspense>
-      <Image
-        {...image}
-        source={source}
-        contentPosition="top"
-        style={styles.fill}
-        onError={() => setFailed(true)}
-      />
-    </Suspense>
+    <Image
+      {...image}
+      source={source}
+      contentPosition="top"
+      style={styles.fill}
+      onError={() => setFailed(true)}
+    />
   );
 }
 
