@@ -2,7 +2,7 @@ import type { SprintView } from '@cockpit/core/schemas/sprintView';
 import { memo, useDeferredValue, type ReactElement } from 'react';
 import { Ring } from '@/components/charts/Ring';
 import { Card, Column, Row, Text } from '@/components/ui';
-import { formatDayRange } from '@/lib/format';
+import { formatDayRange, formatNumber } from '@/lib/format';
 import { t } from '@/lib/i18n';
 import { BurndownChart } from './BurndownChart';
 import { Outlook } from './Outlook';
@@ -28,7 +28,9 @@ export const BurndownCard = memo(function BurndownCard({ view }: { view: SprintV
             {t('burndown.title')}
           </Text>
           <Text>
-            {remaining < 0 && total > 0 ? verdict.headline : t('burndown.remainingOf', { remaining, total })}
+            {remaining < 0 && total > 0
+              ? verdict.headline
+              : t('burndown.remainingOf', { remaining: formatNumber(remaining), total: formatNumber(total) })}
           </Text>
           <Text variant="meta">{formatDayRange(sprint.startDate, sprint.endDate)}</Text>
         </Column>
