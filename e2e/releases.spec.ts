@@ -193,3 +193,22 @@ test('offline, the timeline, the team view and the workflow follow edits that ar
   for (const label of ['Move to Doing: Refunds', 'Move to Done: Refunds'])
     await expect(shown(page, label)).toBeVisible();
 });
+
+test('a long sprint’s tasks join a release 50 at a time, until none is left', async ({ server, open }) => {
+  const { lead, project, sprint } = await formSprintingTeam(server);
+  for (let number = 1; number <= 52; number++)
+    await lead.call('POST /tasks', { sprintId: sprint.id, title: `Task ${number}`, points: 1 });
+  const release = await lead.call('POST /releases', {
+    projectId: project.id,
+    version: '2.4',
+    targetDate: '2027-03-12',
+  });
+  const page = await open(lead, `/release/${release.id}`);
+  await page.getByRole('button', { name: 'Choose tasks' }).click();
+  await page.getByRole('button', { name: 'Add 50 of the 52 tasks that have no release' }).click();
+  await page.getByRole('button', { name: 'Add the 2 tasks that have no release' }).click();
+  await expect(page.getByRole('button', { name: 'These all have a release' })).toBeDisabled();
+  await expect
+    .poll(async () => (await lead.call('GET /releases/:id', { id: release.id })).tally.tasks)
+    .toBe(52);
+});

@@ -9,6 +9,7 @@ import { tieTask } from '@/hooks/useReleases';
 import { useSprintView } from '@/hooks/useSprints';
 
 const AT_FIRST = 50;
+const MOST_AT_ONCE = 50;
 
 interface ReleaseTasksSheetProps {
   release: ReleaseView;
@@ -22,7 +23,12 @@ export function ReleaseTasksSheet({ release, sprints, onClose }: ReleaseTasksShe
   const { t } = useTranslation();
   const [sprintId, setSprintId] = useState(sprints[0]?.id);
   const read = useSprintView(sprintId);
-  const free = read.data?.tasks.slice(0, AT_FIRST).filter(({ releaseId }) => releaseId === null) ?? [];
+  const free = read.data?.tasks.filter(({ releaseId }) => releaseId === null) ?? [];
+  const batch = free.slice(0, MOST_AT_ONCE);
+  const batchTitle =
+    batch.length < free.length
+      ? t('releases.tie.some', { some: batch.length, all: free.length })
+      : t('releases.tie.rest', { count: free.length });
   const hintFor = ({ points: count, releaseId }: Task): string => {
     const points = t('common.points', { count });
     return releaseId && releaseId !== release.id ? t('releases.tie.elsewhere', { points }) : points;
@@ -51,11 +57,9 @@ export function ReleaseTasksSheet({ release, sprints, onClose }: ReleaseTasksShe
               <Button
                 look="ghost"
                 icon="checkmark-done"
-                title={
-                  free.length > 0 ? t('releases.tie.rest', { count: free.length }) : t('releases.tie.noRest')
-                }
+                title={free.length > 0 ? batchTitle : t('releases.tie.noRest')}
                 disabled={free.length === 0}
-                onPress={() => free.forEach((task) => tieTask(task, release.id))}
+                onPress={() => batch.forEach((task) => tieTask(task, release.id))}
               />
               <FewAtATime items={tasks} atFirst={AT_FIRST}>
                 {(task) => (
