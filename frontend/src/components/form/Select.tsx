@@ -1,6 +1,6 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet, type View } from 'react-native';
 import { Column, Icon, Input, Sheet, Tap, Text, type IconName, type Option } from '@/components/ui';
 import { inputStyles } from '@/components/ui/Input';
 import { colors, radius, space } from '@/theme';
@@ -13,6 +13,8 @@ interface PickerButtonProps extends Labelled {
   text: string | undefined;
   icon: IconName;
   disabled?: boolean;
+  /** Takes a browser's focus as it appears. */
+  autoFocus?: boolean;
   onPress(): void;
 }
 
@@ -23,12 +25,18 @@ export function PickerButton({
   text,
   icon,
   disabled,
+  autoFocus,
   onPress,
 }: PickerButtonProps): ReactElement {
   const { t } = useTranslation();
   const shown = text ?? t('common.choose');
+  const button = useRef<View>(null);
+  useEffect(() => {
+    if (autoFocus && Platform.OS === 'web') button.current?.focus();
+  }, [autoFocus]);
   return (
     <Tap
+      ref={button}
       label={t('common.labelWithValue', { label, value: shown })}
       disabled={disabled}
       onPress={onPress}
@@ -96,13 +104,14 @@ export function OptionSheet<Value>({
   );
 }
 
-type SelectProps<Value> = Labelled & Choosing<Value> & { disabled?: boolean };
+type SelectProps<Value> = Labelled & Choosing<Value> & Pick<PickerButtonProps, 'disabled' | 'autoFocus'>;
 
 export function Select<Value>({
   options,
   value,
   onChange,
   disabled,
+  autoFocus,
   ...labelled
 }: SelectProps<Value>): ReactElement {
   const [isOpen, setOpen] = useState(false);
@@ -114,6 +123,7 @@ export function Select<Value>({
         text={text}
         icon="chevron-down"
         disabled={disabled}
+        autoFocus={autoFocus}
         onPress={() => setOpen(true)}
       />
       {isOpen && (

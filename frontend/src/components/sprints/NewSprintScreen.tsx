@@ -55,7 +55,7 @@ function ChooseProject({ projects }: { projects: ProjectSummary[] }): ReactEleme
   const { t } = useTranslation();
   const { projectId } = useLocalSearchParams<{ projectId?: string }>();
   // Chosen once, so that the form stays put when it creates the first project.
-  const [chosenId, setChosenId] = useState(
+  const [firstId] = useState(
     () =>
       (
         projects.find(({ id }) => id === projectId) ??
@@ -63,7 +63,9 @@ function ChooseProject({ projects }: { projects: ProjectSummary[] }): ReactEleme
         projects[0]
       )?.id,
   );
-  const project = projects.find(({ id }) => id === chosenId);
+  // Another project gets a new form, whose picker takes the keyboard's place back.
+  const [chosenId, setChosenId] = useState<string>();
+  const project = projects.find(({ id }) => id === (chosenId ?? firstId));
   if (!project) return <NewSprintForm />;
   return (
     <ForProject key={project.id} project={project}>
@@ -72,6 +74,7 @@ function ChooseProject({ projects }: { projects: ProjectSummary[] }): ReactEleme
           label={t('projects.one')}
           options={projects.map(({ id, name }) => ({ value: id, label: name }))}
           value={project.id}
+          autoFocus={chosenId !== undefined}
           onChange={setChosenId}
         />
       )}

@@ -33,6 +33,13 @@ function useIsScreenInFront(): boolean {
   return useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true);
 }
 
+/** A browser clicks after the finger lifts, which would press what a sheet that closed any sooner had covered. */
+function whenTapped(act: () => void): object {
+  return Platform.OS === 'web'
+    ? { onClick: act }
+    : { onStartShouldSetResponder: () => true, onResponderRelease: act };
+}
+
 /** It is open for as long as it is rendered. Android's back button and the Escape key close it. */
 export function Sheet({
   title,
@@ -57,9 +64,7 @@ export function Sheet({
       <IconButton icon="close" color="muted" label={t('common.close')} onPress={close} />
     </Row>
   );
-  const backdrop = (
-    <View style={styles.scrim} onStartShouldSetResponder={() => true} onResponderRelease={close} />
-  );
+  const backdrop = <View style={styles.scrim} {...whenTapped(close)} />;
 
   return (
     <Modal
