@@ -28,3 +28,11 @@ test('the keyboard keeps its place when a new sprint’s project is changed', as
   await expect(button(page, 'Start sprint')).toBeVisible();
   await expect(button(page, /^Project.*Website/)).toBeFocused();
 });
+
+for (const key of ['Enter', 'Space']) {
+  test(`${key} on the burndown opens today’s figures`, async ({ server, open }) => {
+    const page = await open((await formSprintingTeam(server)).lead);
+    await page.getByRole('slider', { name: /Burndown chart/ }).press(key);
+    await expect(page.getByText('20 remaining · ideal 12 · scope 20')).toBeVisible();
+  });
+}

@@ -1,9 +1,10 @@
 import { takingTurns } from '@cockpit/core/takingTurns';
 import { readFile } from 'node:fs/promises';
-import { created, updated } from '@cockpit/core/offline/rowChanges';
+import { created, removed, updated } from '@cockpit/core/offline/rowChanges';
 import { DAY_MS } from '@cockpit/core/rules/dates';
 import { reorder } from '@cockpit/core/rules/focus';
 import { describe, expect, it, vi } from 'vitest';
+import { addDesign } from '../../../backend/test/support/pictures';
 import type { Person } from '../../../backend/test/support/server';
 import { answerWith, gate, lose, openDevice, type Device } from './support/device';
 import { addFocus, addSpend, addTask, changeTask, startDevice, THURSDAY } from './support/edits';
@@ -252,5 +253,24 @@ describe('one device', () => {
     expect([textsOf(today), today.sprints[0]!.burndown.remaining]).toEqual([['Call the harbour'], 15]);
     expect(refusalsOn(device)).toEqual(['invalid']);
     expect(await device.storage.getAllKeys()).toContain(`cockpit||${lead.id}|edit.v1.later`);
+  });
+
+  it('shows and sends stored deletes that hold only their row’s id', async () => {
+    const { device, server, lead, project } = await startDevice({ isOnline: false });
+    const projectId = project.id;
+    const doc = await lead.call('POST /docs', { projectId, kind: 'note', title: 'Gates', body: '' });
+    const design = await addDesign(server, lead, projectId);
+    const release = await lead.call('POST /releases', { projectId, version: '2.4', targetDate: THURSDAY });
+    const lists = ['GET /docs', 'GET /designs', 'GET /releases'] as const;
+    for (const list of lists) expect((await device.fetch(list, { projectId })).items).toHaveLength(1);
+    await device.app().persistence.flush();
+    await device.edit('DELETE /docs/:id', { id: doc.id }, [removed('docs', { id: doc.id })]);
+    await device.edit('DELETE /designs/:id', { id: design.id }, [removed('designs', { id: design.id })]);
+    await device.edit('DELETE /releases/:id', { id: release.id }, [removed('releases', { id: release.id })]);
+
+    await device.restart();
+    for (const list of lists) expect(device.shown(list, { projectId }).items).toEqual([]);
+    await device.reconnect();
+    for (const list of lists) expect((await lead.call(list, { projectId })).items).toEqual([]);
   });
 });

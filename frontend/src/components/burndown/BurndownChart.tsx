@@ -16,6 +16,7 @@ const KEY_STEPS: Record<string, number> = {
   ArrowRight: 1,
   ArrowUp: 1,
   Enter: 0,
+  ' ': 0,
 };
 const STEP_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 const scrubbable =
