@@ -43,9 +43,6 @@ export interface ListShape<Row, Listed> {
   complete?(row: Row): Listed;
 }
 
-export const oldestFirst = (a: { seq: number }, b: { seq: number }): number => a.seq - b.seq;
-export const newestFirst = (a: { seq: number }, b: { seq: number }): number => b.seq - a.seq;
-
 /** The list with the changes applied. It is the same array when none concerns it. */
 export function applyToList<Name extends TableName, Listed extends { id: string } = RowOf<Name>>(
   list: Listed[],

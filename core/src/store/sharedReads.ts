@@ -1,4 +1,4 @@
-import { oldestFirst } from '../offline/rowChanges';
+import { oldestFirst } from '../rules/order';
 import type { TeamRecord } from '../schemas/teams';
 import type { Engine, Selection, StoredRow } from './engine';
 import { OLDEST_FIRST } from './paging';

@@ -1,5 +1,6 @@
 import type { ProjectionsFor } from '../../offline/projection';
-import { applyToPage, newestFirst } from '../../offline/rowChanges';
+import { applyToPage } from '../../offline/rowChanges';
+import { newestFirst } from '../../rules/order';
 import type { activityRoutes } from './routes';
 
 export const activityProjections: ProjectionsFor<typeof activityRoutes> = {

@@ -1,6 +1,7 @@
 import type { MemberContext } from '../../api/context';
 import { addDays, dayInZone } from '../../rules/dates';
 import { activityItemTypes } from '../../rules/notifications';
+import { newestFirst } from '../../rules/order';
 import { sinceDay } from '../../rules/questions';
 import type { AnswerItem } from '../../schemas/assistant';
 import type { HistoryEntry, HistoryKind } from '../../schemas/history';
@@ -78,7 +79,7 @@ export async function whatChanged(
         title: summary,
         detail: spokenDay(day),
       })),
-  ].sort((a, b) => b.seq - a.seq);
+  ].sort(newestFirst);
 
   const amount =
     found.length > MOST_ITEMS ? `The latest ${MOST_ITEMS} changes` : counted(found.length, 'change');

@@ -1,9 +1,9 @@
 import type { MemberContext, TeamScope } from '../../api/context';
 import { conflict, notFound } from '../../api/errors';
 import { canSeeRequest, isDecided } from '../../rules/changeRequests';
+import { newestFirst } from '../../rules/order';
 import type { ChangeRequest, ChangeRequestState } from '../../schemas/changeRequests';
 import type { Page, PageRequest } from '../../schemas/pages';
-import { newestFirst } from '../../offline/rowChanges';
 import type { Where } from '../../store/engine';
 import { listPage, NEWEST_FIRST } from '../../store/paging';
 import type { Query } from '../../store/table';

@@ -1,5 +1,6 @@
 import type { ProjectionsFor } from '../../offline/projection';
-import { applyToPage, applyToRow, newestFirst } from '../../offline/rowChanges';
+import { applyToPage, applyToRow } from '../../offline/rowChanges';
+import { newestFirst } from '../../rules/order';
 import type { changeRequestRoutes } from './routes';
 
 export const changeRequestProjections: ProjectionsFor<typeof changeRequestRoutes> = {

@@ -1,5 +1,6 @@
 import type { ProjectionsFor } from '../../offline/projection';
-import { applyToList, applyToPage, applyToRow, newestFirst, oldestFirst } from '../../offline/rowChanges';
+import { applyToList, applyToPage, applyToRow } from '../../offline/rowChanges';
+import { newestFirst, oldestFirst } from '../../rules/order';
 import type { designRoutes } from './routes';
 
 export const designProjections: ProjectionsFor<typeof designRoutes> = {

@@ -1,5 +1,6 @@
 import type { ProjectionsFor } from '../../offline/projection';
-import { applyToList, applyToPage, applyToRow, newestFirst } from '../../offline/rowChanges';
+import { applyToList, applyToPage, applyToRow } from '../../offline/rowChanges';
+import { newestFirst } from '../../rules/order';
 import type { docRoutes } from './routes';
 
 export const docProjections: ProjectionsFor<typeof docRoutes> = {

@@ -1,6 +1,7 @@
 import type { ProjectionsFor } from '../../offline/projection';
-import { applyToPage, oldestFirst } from '../../offline/rowChanges';
+import { applyToPage } from '../../offline/rowChanges';
 import { openBugStatuses } from '../../rules/bugs';
+import { oldestFirst } from '../../rules/order';
 import type { focusRoutes } from './routes';
 
 export const focusProjections: ProjectionsFor<typeof focusRoutes> = {

@@ -1,6 +1,7 @@
 import type { ProjectionsFor } from '../../offline/projection';
-import { applyToPage, applyToRow, newestFirst } from '../../offline/rowChanges';
+import { applyToPage, applyToRow } from '../../offline/rowChanges';
 import { isOpenBug } from '../../rules/bugs';
+import { newestFirst } from '../../rules/order';
 import type { qaRoutes } from './routes';
 
 export const qaProjections: ProjectionsFor<typeof qaRoutes> = {

@@ -1,12 +1,6 @@
 import type { ProjectionsFor, Viewer } from '../../offline/projection';
-import {
-  applyToList,
-  applyToPage,
-  applyToRow,
-  changesTo,
-  oldestFirst,
-  type RowChange,
-} from '../../offline/rowChanges';
+import { applyToList, applyToPage, applyToRow, changesTo, type RowChange } from '../../offline/rowChanges';
+import { oldestFirst } from '../../rules/order';
 import { emptyTally, newestBuilds, tallyPath } from '../../rules/releaseReadiness';
 import { compareReleases } from '../../rules/releases';
 import type { ReleasePath, ReleaseTally, ReleaseView } from '../../schemas/releases';

@@ -1,6 +1,6 @@
 import type { MemberContext } from '../../api/context';
-import { oldestFirst } from '../../offline/rowChanges';
 import { openBugStatuses } from '../../rules/bugs';
+import { oldestFirst } from '../../rules/order';
 import { releasePathSchema, type Release, type ReleasePath, type ReleaseView } from '../../schemas/releases';
 import type { Where } from '../../store/engine';
 import type { Table } from '../../store/table';

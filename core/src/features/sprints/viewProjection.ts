@@ -1,7 +1,8 @@
 import type { Viewer } from '../../offline/projection';
-import { applyToList, applyToRow, oldestFirst, type RowChange } from '../../offline/rowChanges';
+import { applyToList, applyToRow, type RowChange } from '../../offline/rowChanges';
 import { latest } from '../../rules/dates';
 import { compareEvents } from '../../rules/events';
+import { oldestFirst } from '../../rules/order';
 import { withFigures } from '../../rules/sprintView';
 import type { SprintView } from '../../schemas/sprintView';
 import type { TableName } from '../../schemas/tables';

@@ -1,5 +1,6 @@
 import type { ProjectionsFor } from '../../offline/projection';
-import { applyToPage, newestFirst } from '../../offline/rowChanges';
+import { applyToPage } from '../../offline/rowChanges';
+import { newestFirst } from '../../rules/order';
 import type { threadRoutes } from './routes';
 
 export const threadProjections: ProjectionsFor<typeof threadRoutes> = {

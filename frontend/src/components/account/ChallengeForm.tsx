@@ -9,9 +9,9 @@ import { Button, Column, Notice } from '@/components/ui';
 import { useAction } from '@/hooks/useAction';
 import { useEditForm } from '@/hooks/useEditForm';
 import type { PendingSignIn, SignIn } from '@/hooks/useSignIn';
+import { wrappable } from '@/lib/wrappable';
 import { showSnack } from '@/store/snackbar';
 import { CodeField, PasswordField } from './SecretFields';
-import { wrappable } from './wrappable';
 
 const unasked = z.string().transform(() => undefined);
 

@@ -6,7 +6,6 @@ import { itemLink } from '@/lib/links';
 interface RoomScreenProps {
   projectId: string;
   title: string;
-
   add: { title: string; onPress(): void };
   /** A list, which scrolls itself. */
   children: ReactNode;

@@ -1,10 +1,10 @@
 import { profileRequest, type User } from '@cockpit/core/schemas/accounts';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { wrappable } from '@/components/account/wrappable';
 import { FormSheet, TextField } from '@/components/form';
 import { useEditForm } from '@/hooks/useEditForm';
 import { saveProfile } from '@/hooks/useTeamEdits';
+import { wrappable } from '@/lib/wrappable';
 
 export function ProfileSheet({ user, onClose }: { user: User; onClose(): void }): ReactElement {
   const { t } = useTranslation();

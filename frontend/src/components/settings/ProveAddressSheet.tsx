@@ -2,10 +2,10 @@ import { proofRequest } from '@cockpit/core/schemas/accounts';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CodeField } from '@/components/account/SecretFields';
-import { wrappable } from '@/components/account/wrappable';
 import { FormSheet } from '@/components/form';
 import { changeSecurity } from '@/hooks/useAccountSecurity';
 import { useEditForm } from '@/hooks/useEditForm';
+import { wrappable } from '@/lib/wrappable';
 
 export function ProveAddressSheet({ email, onClose }: { email: string; onClose(): void }): ReactElement {
   const { t } = useTranslation();

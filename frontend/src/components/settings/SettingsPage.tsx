@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SignOutButton } from '@/components/account/SignOutButton';
-import { wrappable } from '@/components/account/wrappable';
 import { NotificationToggles } from '@/components/notifications/NotificationToggles';
 import { MembersSection } from '@/components/team/MembersSection';
 import { TeamSheet } from '@/components/team/TeamSheet';
@@ -13,6 +12,7 @@ import { useMe } from '@/hooks/useMe';
 import { useIsUnsent } from '@/hooks/useUnsentEdits';
 import { useWorkspace } from '@/hooks/useWorkspace';
 import { links } from '@/lib/links';
+import { wrappable } from '@/lib/wrappable';
 import { DeleteAccountButton } from './DeleteAccountButton';
 import { DemoSection } from './DemoSection';
 import { ProfileSheet } from './ProfileSheet';

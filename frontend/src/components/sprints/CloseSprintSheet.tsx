@@ -10,12 +10,12 @@ import { StyleSheet } from 'react-native';
 import { Field, FormSheet } from '@/components/form';
 import { FewAtATime } from '@/components/ui/FewAtATime';
 import { Card, Chips, Row, Sheet, Spinner, Text, Toggle } from '@/components/ui';
+import { Figure } from '@/components/ui/Figure';
 import { useEditForm } from '@/hooks/useEditForm';
 import { useMe } from '@/hooks/useMe';
 import { closeSprint, createSprint, startSprint } from '@/hooks/useSprintEdits';
 import { useOpenSprints, usePlanning } from '@/hooks/useSprints';
 import { itemLink } from '@/lib/links';
-import { Figure } from './Figure';
 import { planFormSchema, prefilledPlan } from './planForm';
 import { SprintFields } from './SprintFields';
 

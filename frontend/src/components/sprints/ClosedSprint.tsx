@@ -18,6 +18,7 @@ import {
   Text,
   type IconName,
 } from '@/components/ui';
+import { Figure } from '@/components/ui/Figure';
 import { useMembers } from '@/hooks/useMembers';
 import { useProject } from '@/hooks/useProjects';
 import { useOpenSprints } from '@/hooks/useSprints';
@@ -25,7 +26,6 @@ import { formatPercent } from '@/lib/format';
 import { openItem } from '@/lib/links';
 import { shareText } from '@/services/sharing';
 import { DeleteSprintButton } from './DeleteSprintButton';
-import { Figure } from './Figure';
 import { writeRecap, type RememberedTask } from './recap';
 import { SprintRow } from './SprintListSection';
 

@@ -10,6 +10,7 @@ import { FewAtATime } from '@/components/ui/FewAtATime';
 import { PersonLoadRow } from '@/components/tasks/PersonLoadRow';
 import { TaskRow } from '@/components/tasks/TaskRow';
 import { Button, Card, IconButton, ListRow, Meter, Row, Section, Text } from '@/components/ui';
+import { Figure } from '@/components/ui/Figure';
 import { useEveryonesLoad } from '@/hooks/useEveryonesLoad';
 import { useMe } from '@/hooks/useMe';
 import { changeSprint } from '@/hooks/useSprintEdits';
@@ -19,7 +20,6 @@ import { openItem } from '@/lib/links';
 import { explainProblem } from '@/lib/problems';
 import { showSnack } from '@/store/snackbar';
 import { space } from '@/theme';
-import { Figure } from './Figure';
 import { VelocitySection } from './VelocitySection';
 
 function CommitmentCard({

@@ -5,12 +5,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Badge, Button, Card, Column, Meter, Row, Text } from '@/components/ui';
+import { Figure } from '@/components/ui/Figure';
 import { useMe } from '@/hooks/useMe';
 import { useSprintStage } from '@/hooks/useSprintEdits';
 import { formatDayRange, formatNumber, formatPercent } from '@/lib/format';
 import { links, openItem } from '@/lib/links';
 import { space } from '@/theme';
-import { Figure } from './Figure';
 import { NextStageButton } from './NextStageButton';
 import { stageBadge } from './stageBadge';
 

@@ -2,12 +2,12 @@ import { isLastLead } from '@cockpit/core/rules/members';
 import type { Member } from '@cockpit/core/schemas/teams';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { wrappable } from '@/components/account/wrappable';
 import { Button, Notice, Sheet, Text } from '@/components/ui';
 import { useAction } from '@/hooks/useAction';
 import { useMe } from '@/hooks/useMe';
 import { useMembers } from '@/hooks/useMembers';
 import { changeMembership, saveRemoval, saveRole } from '@/hooks/useTeamEdits';
+import { wrappable } from '@/lib/wrappable';
 import { askToConfirm } from '@/services/confirm';
 
 export function MemberSheet({ member, onClose }: { member: Member; onClose(): void }): ReactElement {

@@ -1,12 +1,12 @@
 import type { Member } from '@cockpit/core/schemas/teams';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { wrappable } from '@/components/account/wrappable';
 import { Avatar, Card, Column, ListRow, Section, Text } from '@/components/ui';
 import { useFittedName } from '@/hooks/useFittedName';
 import { useMe } from '@/hooks/useMe';
 import { useMembers } from '@/hooks/useMembers';
 import { useIsUnsent } from '@/hooks/useUnsentEdits';
+import { wrappable } from '@/lib/wrappable';
 import { InviteCard } from './InviteCard';
 import { MemberSheet } from './MemberSheet';
 

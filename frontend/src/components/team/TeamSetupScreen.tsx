@@ -8,7 +8,6 @@ import { codeStyles } from '@/components/account/SecretFields';
 import { SignInGate } from '@/components/account/SignInGate';
 import { SignOutButton } from '@/components/account/SignOutButton';
 import { WelcomeFrame } from '@/components/account/WelcomeFrame';
-import { wrappable } from '@/components/account/wrappable';
 import { SubmitButton, submitOnEnter, TextField } from '@/components/form';
 import { DeleteAccountButton } from '@/components/settings/DeleteAccountButton';
 import { Column, Divider, Loaded, Segments, Text } from '@/components/ui';
@@ -19,6 +18,7 @@ import { changeMembership } from '@/hooks/useTeamEdits';
 import { useWorkspace } from '@/hooks/useWorkspace';
 import { links } from '@/lib/links';
 import { deviceTimeZone } from '@/lib/locale';
+import { wrappable } from '@/lib/wrappable';
 import { useAccount } from '@/store/account';
 
 const schemas = {

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Column, Text } from '@/components/ui';
+import { Column } from './Layout';
+import { Text } from './Text';
 
 /** It goes in a row that wraps, so that large text moves it down and never splits a word. */
 export function Figure({ value, caption }: { value: string; caption: string }): ReactElement {
