@@ -6,6 +6,8 @@ it.each([
   ['Maximiliana Wolfeschlegelsteinhausen', 'Maximiliana W.'],
   ['Anneliese van der Westhuizen', 'Anneliese W.'],
   ['Venkatanarasimharajuvaripeta', 'Venkatanarasimharajuvaripeta'],
+  ['Bartholomew Featherstone Jr.', 'Bartholomew F.'],
+  ['Bartholomew Featherstone III', 'Bartholomew F.'],
   ['Maximiliana Augusta 𠮷田', 'Maximiliana 𠮷.'],
   ['', ''],
 ])('shortens "%s" to "%s"', (name, short) => {
