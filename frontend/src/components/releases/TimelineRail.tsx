@@ -131,14 +131,7 @@ export function TimelineRail({ rows, groups, today, header, history }: TimelineR
     }
   }
 
-  return (
-    <List
-      items={rows}
-      renderRow={renderRow}
-      getItemType={({ kind }) => kind}
-      header={header}
-    />
-  );
+  return <List items={rows} renderRow={renderRow} getItemType={({ kind }) => kind} header={header} />;
 }
 
 const styles = StyleSheet.create({
