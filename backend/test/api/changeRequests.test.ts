@@ -1,4 +1,7 @@
+import { randomUUID } from 'node:crypto';
 import { DAY_MS } from '@cockpit/core/rules/dates';
+import { limits } from '@cockpit/core/rules/limits';
+import { teamStore } from '@cockpit/core/store/stores';
 import { describe, expect, it } from 'vitest';
 import { connectSocket, nextEvent, startServer, startSprintingTeam } from '../support/api';
 import { draftRequest, proposeRequest } from '../support/reviews';
@@ -52,6 +55,22 @@ describe('a draft', () => {
 });
 
 describe('approving', () => {
+  it('stops at a sprint’s limit, and leaves the request to be decided', async () => {
+    const { server, team, lead, member, project } = await startSprintingTeam();
+    const first = await proposeRequest(member, project.id);
+    const approved = await lead.call(DECIDE, { id: first.id, decision: 'approved' });
+    await teamStore(server.ports.engine, team.id).changeRequests.insertAll(
+      Array.from({ length: limits.sprintApprovals - 2 }, () => ({ ...approved, id: randomUUID() })),
+    );
+    const last = await proposeRequest(member, project.id);
+    await lead.call(DECIDE, { id: last.id, decision: 'approved' });
+
+    const { id } = await proposeRequest(member, project.id);
+    const { status, body } = await lead.attempt(DECIDE, { id, decision: 'approved' });
+    expect([status, body.code]).toEqual([409, 'too_many']);
+    expect(await lead.call(DECIDE, { id, decision: 'rejected' })).toMatchObject({ state: 'rejected' });
+  });
+
   it('locks the request, raises the total and tells the members', async () => {
     const { server, lead, member, project, sprint } = await startSprintingTeam();
     const { id } = await proposeRequest(member, project.id);

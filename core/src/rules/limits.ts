@@ -22,6 +22,7 @@ export const limits = {
   sprintTasks: 10_000,
   sprintSpendEntries: 2_000,
   sprintEvents: 100,
+  sprintApprovals: 500,
   designPins: 200,
   pageSize: { usual: 50, max: 200 },
   bodyBytes: 1024 * 1024,

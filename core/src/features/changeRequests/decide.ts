@@ -32,6 +32,12 @@ async function checkDecidable(
   }
 }
 
+async function checkRoomToApprove({ store }: MemberContext, sprint: Sprint): Promise<void> {
+  if ((await store.changeRequests.count({ sprintId: sprint.id })) >= limits.sprintApprovals) {
+    throw conflict('too_many', `A sprint holds up to ${limits.sprintApprovals} approved change requests`);
+  }
+}
+
 async function addRequestedTask(
   context: MemberContext,
   request: ChangeRequest,
@@ -65,6 +71,7 @@ export async function decideRequest(
 
   const { projectId } = request;
   const sprint = await store.sprints.first({ where: { projectId, state: 'active' } });
+  if (isApproved && sprint) await checkRoomToApprove(context, sprint);
   const { timeZone } = sprint ?? context.team;
   if (note) await addComment(context, request, { body: note });
   await recordHistory(context, timeZone, [
