@@ -1,5 +1,6 @@
+import type { Route } from '@playwright/test';
 import { formSprintingTeam } from '../backend/test/support/teams';
-import { button, press } from './support/controls';
+import { button, fill, press } from './support/controls';
 import { expect, test } from './support/fixtures';
 
 test('a finger on a sheet’s backdrop closes the sheet, and presses nothing behind it', async ({
@@ -27,6 +28,26 @@ test('the keyboard keeps its place when a new sprint’s project is changed', as
   await page.getByRole('radio', { name: 'Website' }).press('Space');
   await expect(button(page, 'Start sprint')).toBeVisible();
   await expect(button(page, /^Project.*Website/)).toBeFocused();
+});
+
+test('a busy button keeps the keyboard’s place, and takes no second press', async ({ server, open }) => {
+  const { member } = await formSprintingTeam(server);
+  const page = await open(null);
+  const held: Route[] = [];
+  await page.route('**/api/auth/login', (route) => void held.push(route));
+  await fill(page, 'E-mail', member.email);
+  await fill(page, 'Password', 'not the password');
+  const signIn = button(page, 'Sign in');
+  await signIn.press('Enter');
+  await expect(signIn).toBeDisabled();
+  await page.evaluate(() => new Promise((drawn) => requestAnimationFrame(() => setTimeout(drawn))));
+  await expect(signIn).toBeFocused();
+  await page.keyboard.press('Enter');
+
+  await expect.poll(() => held.length).toBe(1);
+  await held[0]!.continue();
+  await expect(page.getByText('Wrong password')).toBeVisible();
+  expect(held).toHaveLength(1);
 });
 
 for (const key of ['Enter', 'Space']) {

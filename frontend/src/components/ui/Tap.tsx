@@ -1,9 +1,9 @@
-import type { ReactElement, Ref } from 'react';
+import type { ReactElement, RefObject } from 'react';
 import { Pressable, type View, type ViewProps } from 'react-native';
 import { tapStyles as styles } from './tapStyles';
 
 export interface TapProps extends ViewProps {
-  ref?: Ref<View>;
+  ref?: RefObject<View | null>;
   onPress(): unknown;
   /** Leave it out when the text inside says it all. */
   label?: string;
