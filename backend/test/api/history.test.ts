@@ -135,6 +135,13 @@ describe('the digest', () => {
     expect(await news(lead)).toEqual([]);
   });
 
+  it('still tells what someone did before they left', async () => {
+    const { lead, member, add } = await startWithTask();
+    await add('Handover', 'done');
+    await lead.call('DELETE /members/:userId', { userId: member.id });
+    expect(await news(lead)).toEqual(['task_done Handover']);
+  });
+
   it('keeps to the newest entries, and says that there were more', async () => {
     const { lead, add } = await startWithTask();
     for (let count = 0; count <= DIGEST_ENTRIES; count += 1) await add(`Task ${count}`, 'done');

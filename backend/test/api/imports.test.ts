@@ -132,6 +132,19 @@ describe('exporting', () => {
     );
   });
 
+  it('names people, even those who have left', async () => {
+    const { lead, member, sprint } = await startImporting();
+    const task = { sprintId: sprint.id, points: 2 };
+    await member.call('POST /tasks', { ...task, title: 'Handover', status: 'done', assigneeId: member.id });
+    await member.call('POST /tasks', { ...task, title: 'Unassigned' });
+    await lead.call('POST /spend', { sprintId: sprint.id, amount: '5', note: 'Cake' });
+    await lead.call('DELETE /members/:userId', { userId: member.id });
+    const exported = async (list: 'tasks' | 'spend') =>
+      (await lead.call('GET /sprints/:id/export', { id: sprint.id, list })).csv;
+    expect(await exported('tasks')).toMatch(/"Handover",2,"Done","Milo",.*\r\n.*"Unassigned",2,"To do",,/);
+    expect(await exported('spend')).toContain('"Cake","Lena"');
+  });
+
   it('writes spend by date, with exact amounts', async () => {
     const { lead, sprint } = await startImporting();
     await lead.call('POST /spend', {

@@ -58,7 +58,10 @@ export async function whatChanged(
     where: { projectId, createdAt: { gte: addDays(since, -1) } },
     ...newest,
   });
-  const names = await memberNames(context);
+  const names = await memberNames(
+    context,
+    history.map(({ actorId }) => actorId),
+  );
 
   const found: (AnswerItem & { seq: number })[] = [
     ...history.map((entry) => ({

@@ -1,5 +1,6 @@
 import type { MemberContext } from '../../api/context';
 import { digestKinds, netChanges } from '../../rules/digest';
+import { limits } from '../../rules/limits';
 import type { Digest, DigestMark } from '../../schemas/history';
 import { NEWEST_FIRST } from '../../store/paging';
 import { openProjectIds } from '../projects/lookup';
@@ -7,8 +8,14 @@ import { openProjectIds } from '../projects/lookup';
 export const DIGEST_ENTRIES = 100;
 
 async function newestSeqOfTeammates({ store, member }: MemberContext): Promise<number> {
+  const current = await store.members.pick(['id'], { where: { id: { not: member.id }, leftAt: null } });
+  const lastToLeave = await store.members.pick(['id'], {
+    where: { leftAt: { not: null } },
+    orderBy: [['leftAt', 'desc']],
+    limit: limits.teamMembers,
+  });
   let newest = 0;
-  for (const { id } of await store.members.pick(['id'], { where: { id: { not: member.id } } })) {
+  for (const { id } of [...current, ...lastToLeave]) {
     const [entry] = await store.history.pick(['seq'], {
       where: { actorId: id },
       orderBy: NEWEST_FIRST,

@@ -10,33 +10,46 @@ const STATUS_LABELS = { todo: 'To do', doing: 'Doing', done: 'Done' };
 export async function exportCsv(scope: TeamScope, sprint: Sprint, list: ExportList): Promise<CsvFile> {
   const { store } = scope;
   const project = await store.projects.require(sprint.projectId);
-  const names = await memberNames(scope);
   const where = { sprintId: sprint.id };
 
-  const taskRows = async (): Promise<unknown[][]> => [
-    ['Key', 'Title', 'Points', 'Status', 'Assignee', 'Done on', 'Blocked by'],
-    ...(await store.tasks.list({ where })).map((task) => [
-      taskKey(project.key, task),
-      task.title,
-      task.points,
-      STATUS_LABELS[task.status],
-      names.get(task.assigneeId),
-      task.doneOn,
-      task.blockedReason,
-    ]),
-  ];
-  const spendRows = async (): Promise<unknown[][]> => [
-    ['Date', 'Amount', 'Currency', 'Note', 'Added by'],
-    ...(
-      await store.spend.list({
-        where,
-        orderBy: [
-          ['date', 'asc'],
-          ['seq', 'asc'],
-        ],
-      })
-    ).map((entry) => [entry.date, entry.amount, sprint.currency, entry.note, names.get(entry.createdBy)]),
-  ];
+  const taskRows = async (): Promise<unknown[][]> => {
+    const tasks = await store.tasks.list({ where });
+    const assigneeIds = tasks.map(({ assigneeId }) => assigneeId);
+    const names = await memberNames(scope, assigneeIds);
+    return [
+      ['Key', 'Title', 'Points', 'Status', 'Assignee', 'Done on', 'Blocked by'],
+      ...tasks.map((task) => [
+        taskKey(project.key, task),
+        task.title,
+        task.points,
+        STATUS_LABELS[task.status],
+        names.get(task.assigneeId),
+        task.doneOn,
+        task.blockedReason,
+      ]),
+    ];
+  };
+  const spendRows = async (): Promise<unknown[][]> => {
+    const entries = await store.spend.list({
+      where,
+      orderBy: [
+        ['date', 'asc'],
+        ['seq', 'asc'],
+      ],
+    });
+    const authorIds = entries.map(({ createdBy }) => createdBy);
+    const names = await memberNames(scope, authorIds);
+    return [
+      ['Date', 'Amount', 'Currency', 'Note', 'Added by'],
+      ...entries.map((entry) => [
+        entry.date,
+        entry.amount,
+        sprint.currency,
+        entry.note,
+        names.get(entry.createdBy),
+      ]),
+    ];
+  };
 
   const sprintName = sprint.name.replace(/[^\p{L}\p{N}]+/gu, '-');
   return {

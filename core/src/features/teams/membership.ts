@@ -76,8 +76,12 @@ export async function hasLeft({ store }: TeamScope, userId: string | null): Prom
   return userId !== null && Boolean((await store.members.get(userId))?.leftAt);
 }
 
-/** By id, former members too. */
-export async function memberNames({ store }: TeamScope): Promise<Map<string | null, string>> {
-  const members = await store.members.pick(['id', 'displayName']);
+/** By id, whether or not they have left. */
+export async function memberNames(
+  { store }: TeamScope,
+  userIds: readonly (string | null)[],
+): Promise<Map<string | null, string>> {
+  const wanted = [...new Set(userIds)].filter((id) => id !== null);
+  const members = await store.members.pick(['id', 'displayName'], { where: { id: { in: wanted } } });
   return new Map(members.map(({ id, displayName }) => [id, displayName]));
 }
